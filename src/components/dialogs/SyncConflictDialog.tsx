@@ -1,0 +1,3 @@
+export function SyncConflictDialog(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CoinRecovery(): null {
+  return null;
+}

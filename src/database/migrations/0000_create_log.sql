@@ -1,0 +1,75 @@
+CREATE TABLE `drafts` (
+	`key` text PRIMARY KEY NOT NULL,
+	`values` text NOT NULL,
+	`photo_file_name` text,
+	`thumbnail_file_name` text,
+	`updated_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `dishes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`search_name` text NOT NULL,
+	`cover_file_name` text,
+	`cover_thumbnail_file_name` text,
+	`reference_remake_id` text,
+	`best_remake_id` text,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`sync_state` text DEFAULT 'local' NOT NULL,
+	`revision` integer DEFAULT 0 NOT NULL,
+	`edit_count` integer DEFAULT 0 NOT NULL,
+	`deletion_state` text,
+	`remake_count` integer DEFAULT 0 NOT NULL,
+	`latest_remake_id` text,
+	`last_cooked_on` text
+);
+--> statement-breakpoint
+CREATE INDEX `dishes_unsynced` ON `dishes` (`sync_state`) WHERE sync_state <> 'synced';--> statement-breakpoint
+CREATE TABLE `pins` (
+	`remake_id` text NOT NULL,
+	`sort_index` integer NOT NULL,
+	`id` text NOT NULL,
+	`label` text NOT NULL,
+	`x` real NOT NULL,
+	`y` real NOT NULL,
+	`note` text,
+	`voice_file_name` text,
+	`created_at` text NOT NULL,
+	PRIMARY KEY(`remake_id`, `sort_index`),
+	FOREIGN KEY (`remake_id`) REFERENCES `remakes`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `pins_by_creation` ON `pins` (`created_at`);--> statement-breakpoint
+CREATE TABLE `remakes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`dish_id` text NOT NULL,
+	`cooked_on` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL,
+	`sync_state` text DEFAULT 'local' NOT NULL,
+	`revision` integer DEFAULT 0 NOT NULL,
+	`edit_count` integer DEFAULT 0 NOT NULL,
+	`deletion_state` text,
+	`photo_file_name` text NOT NULL,
+	`thumbnail_file_name` text NOT NULL,
+	`photo_width` integer NOT NULL,
+	`photo_height` integer NOT NULL,
+	`reference_remake_id` text,
+	`crop` text NOT NULL,
+	`alignment` text NOT NULL,
+	`quality_ratings` text,
+	`pantry_note` text NOT NULL,
+	`method_note` text NOT NULL,
+	`vs_last_note` text NOT NULL,
+	`search_text` text NOT NULL,
+	FOREIGN KEY (`dish_id`) REFERENCES `dishes`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `remakes_by_dish` ON `remakes` (`dish_id`,`deletion_state`,`cooked_on`,`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `remakes_by_date` ON `remakes` (`deletion_state`,`cooked_on`,`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `remakes_unsynced` ON `remakes` (`sync_state`) WHERE sync_state <> 'synced';--> statement-breakpoint
+CREATE TABLE `settings` (
+	`key` text PRIMARY KEY NOT NULL,
+	`value` text NOT NULL
+);

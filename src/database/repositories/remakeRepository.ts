@@ -1,0 +1,141 @@
+import { and, desc, eq, getTableColumns, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+
+import type { Attempt, Pin, Remake } from '@domain/entities';
+import { normalizeSearchText } from '@domain/text';
+
+import type { Executor } from '../Database';
+import { remakes } from '../schema/log';
+import { buildUpsertAssignments, splitIntoBatches } from '../statements';
+import { updateDishSummaries } from './dishRepository';
+import { listPinsByRemake, replacePins } from './pinRepository';
+
+/** A remake's sort key. Attempts are numbered, and "previous" is decided, in this order. */
+export type RemakeCursor = Pick<Remake, 'cookedOn' | 'createdAt' | 'id'>;
+
+export interface AttemptQuery {
+  where?: SQL;
+  /** Selects only remakes older than this one. */
+  before?: RemakeCursor | null;
+  limit?: number;
+}
+
+const attemptNumber = sql<number>`(
+  SELECT count(*) FROM remakes AS earlier
+  WHERE earlier.dish_id = remakes.dish_id AND earlier.deletion_state IS NULL
+    AND (earlier.cooked_on, earlier.created_at, earlier.id)
+      <= (remakes.cooked_on, remakes.created_at, remakes.id)
+)`;
+
+export function mapRemakeRow(row: typeof remakes.$inferSelect, pins: Pin[]): Remake {
+  return {
+    id: row.id,
+    dishId: row.dishId,
+    cookedOn: row.cookedOn,
+    photo: {
+      fileName: row.photoFileName,
+      thumbnailFileName: row.thumbnailFileName,
+      width: row.photoWidth,
+      height: row.photoHeight,
+    },
+    pantryNote: row.pantryNote,
+    methodNote: row.methodNote,
+    vsLastNote: row.vsLastNote,
+    referenceRemakeId: row.referenceRemakeId,
+    crop: row.crop,
+    alignment: row.alignment,
+    qualityRatings: row.qualityRatings,
+    pins,
+    createdAt: row.createdAt,
+    updatedAt: row.updatedAt,
+  };
+}
+
+function buildRemakeRow(remake: Remake): typeof remakes.$inferInsert {
+  const { photo, pantryNote, methodNote, vsLastNote } = remake;
+  const pinTexts = remake.pins.flatMap(pin => [pin.label, pin.note ?? '']);
+  return {
+    id: remake.id,
+    dishId: remake.dishId,
+    cookedOn: remake.cookedOn,
+    photoFileName: photo.fileName,
+    thumbnailFileName: photo.thumbnailFileName,
+    photoWidth: photo.width,
+    photoHeight: photo.height,
+    pantryNote,
+    methodNote,
+    vsLastNote,
+    searchText: normalizeSearchText([pantryNote, methodNote, vsLastNote, ...pinTexts].join('\n')),
+    referenceRemakeId: remake.referenceRemakeId,
+    crop: remake.crop,
+    alignment: remake.alignment,
+    qualityRatings: remake.qualityRatings,
+    createdAt: remake.createdAt,
+    updatedAt: remake.updatedAt,
+  };
+}
+
+/** Lists remakes that are not deleted, newest first, with their pins and attempt numbers. */
+export async function listAttempts(executor: Executor, query: AttemptQuery): Promise<Attempt[]> {
+  const { where, before, limit = -1 } = query;
+  const isOlder = before
+    ? sql`(${remakes.cookedOn}, ${remakes.createdAt}, ${remakes.id}) < (${before.cookedOn}, ${before.createdAt}, ${before.id})`
+    : undefined;
+  const rows = await executor
+    .select({ ...getTableColumns(remakes), attemptNumber })
+    .from(remakes)
+    .where(and(isNull(remakes.deletionState), where, isOlder))
+    .orderBy(desc(remakes.cookedOn), desc(remakes.createdAt), desc(remakes.id))
+    .limit(limit);
+  const pinsByRemakeId = await listPinsByRemake(
+    executor,
+    rows.map(row => row.id)
+  );
+  return rows.map(row => ({
+    ...mapRemakeRow(row, pinsByRemakeId.get(row.id) ?? []),
+    attemptNumber: row.attemptNumber,
+    syncState: row.syncState,
+  }));
+}
+
+export function listDishAttempts(
+  executor: Executor,
+  dishId: string,
+  page: Omit<AttemptQuery, 'where'>
+): Promise<Attempt[]> {
+  return listAttempts(executor, { ...page, where: eq(remakes.dishId, dishId) });
+}
+
+/** Null ids and missing or deleted remakes have no entry in the result. */
+export async function findAttemptsById(
+  executor: Executor,
+  remakeIds: (string | null)[]
+): Promise<Map<string, Attempt>> {
+  const ids = remakeIds.filter(id => id !== null);
+  // Selecting by rowid stops the planner from scanning `remakes_by_date` to satisfy the ORDER BY.
+  const where = sql`remakes.rowid IN (SELECT rowid FROM remakes WHERE ${inArray(remakes.id, ids)})`;
+  const attempts = ids.length > 0 ? await listAttempts(executor, { where }) : [];
+  return new Map(attempts.map(attempt => [attempt.id, attempt]));
+}
+
+export async function findAttempt(
+  executor: Executor,
+  remakeId: string | null
+): Promise<Attempt | null> {
+  const [attempt] = (await findAttemptsById(executor, [remakeId])).values();
+  return attempt ?? null;
+}
+
+/** Inserts or overwrites the remakes' content and pins. Sync columns keep their values. */
+export async function upsertRemakes(executor: Executor, records: Remake[]): Promise<void> {
+  for (const batch of splitIntoBatches(records.map(buildRemakeRow))) {
+    await executor
+      .insert(remakes)
+      .values(batch)
+      .onConflictDoUpdate({ target: remakes.id, set: buildUpsertAssignments(batch[0] ?? {}) });
+  }
+  await replacePins(executor, records);
+  await updateDishSummaries(
+    executor,
+    records.map(remake => remake.dishId)
+  );
+}

@@ -1,0 +1,11 @@
+import { z } from 'zod';
+
+import { getTextLength } from '@domain/text';
+
+/** Trims the text and limits its graphemes. Messages are translation keys. */
+export function createTextSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .refine(text => getTextLength(text) <= maxLength, 'common.tooLong');
+}

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { ScreenHeader } from '@components/molecules/ScreenHeader';
+import { Screen } from '@components/templates/Screen';
+
+export function PinEditorScreen(): ReactElement {
+  return (
+    <Screen>
+      <ScreenHeader />
+    </Screen>
+  );
+}
