@@ -1,10 +1,10 @@
-import type { ComponentProps, ReactElement } from 'react';
-import { Text } from 'react-native-paper';
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native-paper';
 
 import type { ColorName } from '@styles/colors';
 import { useAppTheme } from '@styles/theme';
 
-interface AppTextProps extends Omit<ComponentProps<typeof Text<never>>, 'ref' | 'theme'> {
+interface AppTextProps extends Omit<TextProps<never>, 'theme'> {
   color?: ColorName;
 }
 

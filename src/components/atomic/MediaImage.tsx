@@ -33,7 +33,8 @@ export function MediaImage({
       allowDownscaling={placeholderFileName === undefined}
       alt=''
       aria-hidden
-      style={[{ backgroundColor: colors.surfaceVariant, pointerEvents: 'none' }, style]}
+      pointerEvents='none'
+      style={[{ backgroundColor: colors.surfaceVariant }, style]}
     />
   );
 }

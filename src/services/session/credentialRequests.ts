@@ -11,7 +11,7 @@ export interface Credentials {
 
 export type SignInProof = { token: string } | { email: string; verificationCode: string };
 
-function mapCredentials({ sessionToken, kitchen }: ApiSchemas['SignInResponse']): Credentials {
+function mapCredentials({ sessionToken, kitchen }: ApiSchemas['SignIn']): Credentials {
   return { sessionToken, kitchenId: kitchen.id, email: kitchen.email };
 }
 
