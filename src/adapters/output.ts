@@ -10,9 +10,17 @@ export interface Graphics {
 
 export type FontName = 'heading' | 'body' | 'bodyBold';
 
+/** In points. */
+export interface PageLayout {
+  width: number;
+  height: number;
+  /** For iOS, which ignores CSS page margins. The HTML must declare the same `@page` margin. */
+  margin: number;
+}
+
 export interface Printer {
-  /** Returns the URI of a temporary PDF. `pageSize` is in points. */
-  printToPdf(html: string, pageSize: { width: number; height: number }): Promise<string>;
+  /** Returns the URI of a temporary PDF. */
+  printToPdf(html: string, layout: PageLayout): Promise<string>;
   /** Returns one of the app's TrueType fonts, for inlining in the HTML. */
   readFontBase64(fontName: FontName): Promise<string>;
 }

@@ -1,0 +1,39 @@
+import { Image, type ImageRef } from 'expo-image';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+
+import type { EncodedImage, ImageEncoder, JpegOptions } from '../photos';
+import { toPhotoError } from './fileErrors';
+
+async function saveAsJpeg(source: ImageRef, options: JpegOptions): Promise<EncodedImage> {
+  const context = ImageManipulator.manipulate(source);
+  try {
+    // The decoder's size limit is a hint, so the exact limit is applied here.
+    if (Math.max(source.width, source.height) * source.scale > options.maxEdgeLength) {
+      const longEdge = source.width > source.height ? 'width' : 'height';
+      context.resize({ [longEdge]: options.maxEdgeLength });
+    }
+    const image = await context.renderAsync();
+    const { uri, width, height } = await image
+      .saveAsync({ format: SaveFormat.JPEG, compress: options.quality })
+      .finally(() => image.release());
+    return { uri, width, height };
+  } finally {
+    context.release();
+  }
+}
+
+export const imageEncoder: ImageEncoder = {
+  async encodeJpeg(sourceUri, options) {
+    try {
+      // expo-image downsamples while it decodes. The manipulator's own loader would hold a
+      // 48-megapixel photo at full size, 190 MB a copy.
+      const source = await Image.loadAsync(sourceUri, {
+        maxWidth: options.maxEdgeLength,
+        maxHeight: options.maxEdgeLength,
+      });
+      return await saveAsJpeg(source, options).finally(() => source.release());
+    } catch (error) {
+      throw toPhotoError(error);
+    }
+  },
+};
