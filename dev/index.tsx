@@ -1,0 +1,18 @@
+import { registerRootComponent } from 'expo';
+import { lazy, Suspense, type ReactElement } from 'react';
+
+// Each branch imports modules that throw on the other platform, so only one may be evaluated.
+const PlatformRoot = lazy(async () => {
+  const { loadRootComponent } = await import('./browser/loadRootComponent');
+  return { default: await loadRootComponent() };
+});
+
+function DevRoot(): ReactElement {
+  return (
+    <Suspense>
+      <PlatformRoot />
+    </Suspense>
+  );
+}
+
+registerRootComponent(DevRoot);
