@@ -1,0 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
+export function createUniqueEmail() {
+  return `cook-${randomUUID().slice(0, 8)}@example.com`;
+}

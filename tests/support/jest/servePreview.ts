@@ -1,0 +1,1 @@
+export { ensurePreviewIsServed as default } from '../e2e/previewServer';
