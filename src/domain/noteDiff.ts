@@ -7,9 +7,10 @@ export interface DiffSegment {
 
 export type DiffLine = DiffSegment[];
 
-/** A line break, a run of spaces, one CJK character, a number, a word or a punctuation mark. */
-const TOKEN_PATTERN =
-  /\n|[^\S\n]+|[\u3040-\u30ff\u3400-\u9fff]|\d+(?:[.,/]\d+)*|[,.;:!?()]|[^\s\d,.;:!?()\u3040-\u30ff\u3400-\u9fff]+/gu;
+/** A space, a number, a word, or one punctuation mark or CJK character. */
+const TOKEN_PATTERN = /\d+(?:[.,/]\d+)*|[^ \d,.;:!?()\u3040-\u30ff\u3400-\u9fff]+|./gu;
+/** Lines that share less than this are shown as one removed and one added line. */
+const MIN_LINE_SIMILARITY = 0.3;
 
 function splitLines(note: string): string[] {
   return note
@@ -18,13 +19,23 @@ function splitLines(note: string): string[] {
     .filter(line => line !== '');
 }
 
-function splitTokens(lines: string[]): string[] {
-  return lines.join('\n').match(TOKEN_PATTERN) ?? [];
+function splitTokens(line: string): string[] {
+  return line.match(TOKEN_PATTERN) ?? [];
 }
 
-/** Joins edits that only spaces separate, so that a reworded phrase reads as one old and one new. */
-function diffWords(before: string[], after: string[]): DiffSegment[] {
-  const segments: DiffSegment[] = [];
+/** Returns the share, 0–1, of the shorter line that is in tokens which the other line has too. */
+function measureSimilarity(first: string, second: string): number {
+  const [shorter, longer] = first.length < second.length ? [first, second] : [second, first];
+  const longerTokens = new Set(splitTokens(longer));
+  const sharedTokens = splitTokens(shorter).filter(
+    token => token !== ' ' && longerTokens.has(token)
+  );
+  return sharedTokens.join('').length / shorter.replaceAll(' ', '').length;
+}
+
+/** Joins edits that only a space separates, so that a reworded phrase reads as one old and one new. */
+function diffWords(before: string, after: string): DiffLine {
+  const segments: DiffLine = [];
   let removed = '';
   let added = '';
   const flushEdit = () => {
@@ -33,11 +44,9 @@ function diffWords(before: string[], after: string[]): DiffSegment[] {
     added = '';
   };
 
-  const parts = diffArrays(splitTokens(before), splitTokens(after));
-  for (const [index, part] of parts.entries()) {
+  for (const part of diffArrays(splitTokens(before), splitTokens(after))) {
     const text = part.value.join('');
-    const isSpaceBetweenEdits = text === ' ' && index > 0 && index < parts.length - 1;
-    if (part.added || part.removed || isSpaceBetweenEdits) {
+    if (part.added || part.removed || text === ' ') {
       removed += part.added ? '' : text;
       added += part.removed ? '' : text;
     } else {
@@ -46,23 +55,26 @@ function diffWords(before: string[], after: string[]): DiffSegment[] {
     }
   }
   flushEdit();
-  return segments;
+  return segments.filter(segment => segment.text !== '');
 }
 
-function groupByLine(segments: DiffSegment[]): DiffLine[] {
-  const lines: DiffLine[] = [[]];
-  for (const { text, change } of segments) {
-    for (const [index, lineText] of text.split('\n').entries()) {
-      if (index > 0) {
-        lines.push([]);
-      }
-      const isBlankEdit = change !== 'same' && lineText.trim() === '';
-      if (lineText !== '' && !isBlankEdit) {
-        lines.at(-1)?.push({ text: lineText, change });
-      }
+/** Maps each new line to the old line that it is an edit of, closest matches first. */
+function pairLines(oldLines: string[], newLines: string[]): Map<string, string> {
+  const candidates = newLines
+    .flatMap(newLine =>
+      oldLines.map(oldLine => ({ newLine, oldLine, score: measureSimilarity(oldLine, newLine) }))
+    )
+    .filter(({ score }) => score >= MIN_LINE_SIMILARITY)
+    .sort((first, second) => second.score - first.score);
+
+  const pairs = new Map<string, string>();
+  const unpairedOldLines = new Set(oldLines);
+  for (const { newLine, oldLine } of candidates) {
+    if (!pairs.has(newLine) && unpairedOldLines.delete(oldLine)) {
+      pairs.set(newLine, oldLine);
     }
   }
-  return lines;
+  return pairs;
 }
 
 /**
@@ -72,9 +84,12 @@ function groupByLine(segments: DiffSegment[]): DiffLine[] {
 export function diffNotes(before: string, after: string): DiffLine[] {
   const beforeLines = splitLines(before);
   const afterLines = splitLines(after);
-  const segments = diffWords(
-    beforeLines.filter(line => !afterLines.includes(line)),
-    afterLines.filter(line => !beforeLines.includes(line))
-  );
-  return groupByLine(segments).filter(line => line.some(segment => segment.change !== 'same'));
+  const oldLines = beforeLines.filter(line => !afterLines.includes(line));
+  const newLines = afterLines.filter(line => !beforeLines.includes(line));
+  const pairs = pairLines(oldLines, newLines);
+  const editedLines = new Set(pairs.values());
+  return [
+    ...oldLines.filter(line => !editedLines.has(line)).map(line => diffWords(line, '')),
+    ...newLines.map(line => diffWords(pairs.get(line) ?? '', line)),
+  ];
 }
