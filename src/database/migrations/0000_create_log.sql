@@ -6,6 +6,19 @@ CREATE TABLE `drafts` (
 	`updated_at` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `exports` (
+	`id` text PRIMARY KEY NOT NULL,
+	`request` text NOT NULL,
+	`source_id` text NOT NULL,
+	`title` text NOT NULL,
+	`file_name` text NOT NULL,
+	`status` text NOT NULL,
+	`render_count` integer NOT NULL,
+	`coin_entry_id` text,
+	`created_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `exports_by_source` ON `exports` (`source_id`);--> statement-breakpoint
 CREATE TABLE `dishes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
