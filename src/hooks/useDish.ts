@@ -5,14 +5,52 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import type { DishOverview } from '@domain/dishList';
 import type { Dish } from '@domain/entities';
-import { loadDish, updateDish } from '@services/log/dishService';
+import {
+  deleteDish,
+  loadDish,
+  loadDishOverview,
+  saveDishForm,
+  setDishReference,
+  updateDish,
+  type DishInput,
+} from '@services/log/dishService';
 
 import { useKitchen } from './useKitchen';
 
 export function useDish(dishId: string): UseQueryResult<Dish | null> {
   const kitchen = useKitchen();
   return useQuery({ queryKey: ['log', 'dish', dishId], queryFn: () => loadDish(kitchen, dishId) });
+}
+
+export function useDishOverview(dishId: string): UseQueryResult<DishOverview | null> {
+  const kitchen = useKitchen();
+  return useQuery({
+    queryKey: ['log', 'dishOverview', dishId],
+    queryFn: () => loadDishOverview(kitchen, dishId),
+  });
+}
+
+/** Creates a dish, or stores the fields that differ from `initialDish`. Resolves to the dish's id. */
+export function useSaveDish(initialDish: Dish | null): UseMutationResult<string, Error, DishInput> {
+  const kitchen = useKitchen();
+  return useMutation({
+    meta: { showsErrorInline: true },
+    mutationFn: (input: DishInput) => saveDishForm(kitchen, initialDish, input),
+  });
+}
+
+export function useDeleteDish(): UseMutationResult<void, Error, string> {
+  const kitchen = useKitchen();
+  return useMutation({ mutationFn: (dishId: string) => deleteDish(kitchen, dishId) });
+}
+
+export function useSetDishReference(dishId: string): UseMutationResult<void, Error, string | null> {
+  const kitchen = useKitchen();
+  return useMutation({
+    mutationFn: (remakeId: string | null) => setDishReference(kitchen, dishId, remakeId),
+  });
 }
 
 export function useSetBestRemake(dishId: string): UseMutationResult<void, Error, string | null> {

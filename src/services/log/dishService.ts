@@ -1,3 +1,4 @@
+import { findFirstAttempt } from '@database/repositories/dishListRepository';
 import { findDish } from '@database/repositories/dishRepository';
 import {
   markDishDeleted,
@@ -5,6 +6,8 @@ import {
   storeEditedRemake,
 } from '@database/repositories/localEditRepository';
 import { listDishAttempts } from '@database/repositories/remakeRepository';
+import { pickChangedFields } from '@domain/changedFields';
+import type { DishOverview } from '@domain/dishList';
 import type { Dish } from '@domain/entities';
 
 import type { KitchenContext } from '../Kitchen';
@@ -15,6 +18,25 @@ export type DishInput = Pick<Dish, 'name' | 'coverPhoto'>;
 
 export function loadDish(kitchen: KitchenContext, dishId: string): Promise<Dish | null> {
   return kitchen.database.read(executor => findDish(executor, dishId));
+}
+
+export function loadDishOverview(
+  kitchen: KitchenContext,
+  dishId: string
+): Promise<DishOverview | null> {
+  return kitchen.database.read(async executor => {
+    const dish = await findDish(executor, dishId);
+    if (!dish) {
+      return null;
+    }
+    const [latestAttempt = null] = await listDishAttempts(executor, dishId, { limit: 1 });
+    return {
+      dish,
+      remakeCount: latestAttempt?.attemptNumber ?? 0,
+      firstAttempt: await findFirstAttempt(executor, dishId),
+      latestAttempt,
+    };
+  });
 }
 
 export function createDish(kitchen: KitchenContext, input: DishInput): Promise<Dish> {
@@ -41,6 +63,22 @@ export function updateDish(
     const dish = await requireDish(executor, dishId);
     await storeEditedDish(executor, { ...dish, ...changes, updatedAt });
   });
+}
+
+/** Stores only the fields that differ from `initialDish`, so that changes synced meanwhile stay. */
+export async function saveDishForm(
+  kitchen: KitchenContext,
+  initialDish: Dish | null,
+  input: DishInput
+): Promise<string> {
+  if (!initialDish) {
+    return (await createDish(kitchen, input)).id;
+  }
+  const changes = pickChangedFields(initialDish, input);
+  if (Object.keys(changes).length > 0) {
+    await updateDish(kitchen, initialDish.id, changes);
+  }
+  return initialDish.id;
 }
 
 /** New remakes default to the dish's reference, and the newest remake compares with it at once. */
