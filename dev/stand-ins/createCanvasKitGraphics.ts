@@ -10,7 +10,8 @@ export function createCanvasKitGraphics(
   appFonts: Record<FontName, Uint8Array>,
   fallbackFonts: Uint8Array[]
 ): Graphics {
-  const skia = JsiSkApi(canvasKit) as Graphics['skia'];
+  // The package declares the same API twice, once for each of its builds.
+  const skia = JsiSkApi(canvasKit) as unknown as Graphics['skia'];
   const appFiles = FONT_NAMES.map(fontName => ({
     family: SKIA_FONT_FAMILIES[fontName],
     data: skia.Data.fromBytes(appFonts[fontName]),

@@ -54,6 +54,8 @@ export interface AppleSignIn {
 export interface TrackingPrompt {
   /** Shows the system's prompt and returns whether tracking is allowed. */
   requestConsent(): Promise<boolean>;
+  /** Reads the system's current answer without prompting. */
+  isConsentGranted(): Promise<boolean>;
 }
 
 export interface CrashReporter {

@@ -1,0 +1,6 @@
+/** Returns the `code` that Expo modules, `AppError` and `ApiError` put on their errors. */
+export function getErrorCode(error: unknown): string | undefined {
+  return error instanceof Error && 'code' in error && typeof error.code === 'string'
+    ? error.code
+    : undefined;
+}
