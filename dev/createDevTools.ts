@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Adapters } from '@adapters/Adapters';
 import { createAppServices, type AppServices } from '@services/appServices';
+import { setTrackingConsent } from '@services/trackingConsentService';
 
 import { createDevServerClient, type DevServerClient } from './devServerClient';
 import { fillSampleKitchen } from './sample-kitchen/fillSampleKitchen';
@@ -21,6 +22,8 @@ export interface DevTools {
   mailRequestCount: StoreApi<number>;
   signIn(email: string): Promise<void>;
   openSampleKitchen(email?: string): Promise<void>;
+  /** Answers the tracking prompt before it appears. */
+  declineTracking(): Promise<void>;
   /** Opens the app as the button on the mail's landing page does. */
   openSignInLink(token: string): void;
 }
@@ -56,6 +59,10 @@ export async function createDevTools(
     async openSampleKitchen(email = SAMPLE_EMAIL) {
       if (services.session.store.getState().kitchen?.email !== email) await signIn(email);
       await fillSampleKitchen(services);
+    },
+    async declineTracking() {
+      const { kitchen } = services.session.store.getState();
+      if (kitchen) await setTrackingConsent(kitchen, 'denied');
     },
     openSignInLink: token => deliverUrl(`twinplate://sign-in?token=${encodeURIComponent(token)}`),
   };

@@ -11,6 +11,8 @@ interface PhoneOptions extends BrowserContextOptions {
   /** The default is the test file's own server. */
   server?: TestServer;
   isDevBarVisible?: boolean;
+  /** Set it to false to meet the tracking prompt after the first remake. */
+  isTrackingAnswered?: boolean;
 }
 
 export type Phone = Awaited<ReturnType<typeof openPhone>>;
@@ -58,7 +60,12 @@ export async function readUri(page: Page, uri: string) {
 /** Opens the preview on a new device, signed out. Closing it throws the page's uncaught errors. */
 export async function openPhone(options: PhoneOptions = {}) {
   const environment = await getEnvironment();
-  const { server = environment.server, isDevBarVisible = false, ...contextOptions } = options;
+  const {
+    server = environment.server,
+    isDevBarVisible = false,
+    isTrackingAnswered = true,
+    ...contextOptions
+  } = options;
   const context = await environment.browser.newContext({
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
@@ -92,6 +99,12 @@ export async function openPhone(options: PhoneOptions = {}) {
   await page.goto(url);
   await waitForLaunch(page, pageErrors);
 
+  async function signIn(email = createUniqueEmail()) {
+    await page.evaluate(address => window.previewTools.signIn(address), email);
+    if (isTrackingAnswered) await page.evaluate(() => window.previewTools.declineTracking());
+    return email;
+  }
+
   return {
     page,
     server,
@@ -104,12 +117,10 @@ export async function openPhone(options: PhoneOptions = {}) {
       await waitForLaunch(page, pageErrors);
     },
     /** Signs in without the sign-in screen, and returns the address. */
-    async signIn(email = createUniqueEmail()) {
-      await page.evaluate(address => window.previewTools.signIn(address), email);
-      return email;
-    },
+    signIn,
     /** Signs in, fills the kitchen with the sample dishes, and returns the address. */
     async openSampleKitchen(email = createUniqueEmail()) {
+      await signIn(email);
       await page.evaluate(address => window.previewTools.openSampleKitchen(address), email);
       return email;
     },
