@@ -32,6 +32,7 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
       // For `get`, drizzle expects the row itself, or undefined, in `rows`.
       return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
     },
+    undefined,
     { casing: 'snake_case' }
   );
 
