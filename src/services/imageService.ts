@@ -7,7 +7,7 @@ import { drawComposite } from '@rendering/images/composite';
 import type { WithJpeg } from '@rendering/images/drawPane';
 import { drawPinnedPhoto, drawPlainPane } from '@rendering/images/singlePane';
 
-import type { Kitchen } from './Kitchen';
+import type { Kitchen, KitchenContext } from './Kitchen';
 import { getKitchenDirectory, getMediaPath } from './kitchenPaths';
 
 export interface CompositeOptions {
@@ -99,7 +99,7 @@ export async function renderPaneJpeg(
 
 /** Writes `jpegBytes` to a file for an API that takes only files, and deletes it after `action`. */
 export async function withTemporaryJpeg<T>(
-  { id, adapters }: Kitchen,
+  { id, adapters }: KitchenContext,
   jpegBytes: Uint8Array,
   action: (path: string) => Promise<T>
 ): Promise<T> {

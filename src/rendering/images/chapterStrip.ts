@@ -26,7 +26,7 @@ const TIMELINE_DOT_RADIUS = 14;
 
 function formatSummary(attempts: Attempt[]): string {
   const dates = attempts.map(({ cookedOn }) => formatDate(cookedOn, 'short', null));
-  const [firstDate, lastDate] = [dates[0], dates.at(-1)];
+  const [firstDate = '', lastDate = ''] = [dates[0], dates.at(-1)];
   const period =
     firstDate === lastDate ? firstDate : i18n.t('images.period', { firstDate, lastDate });
   return i18n.t('images.chapterSummary', { count: attempts.length, period });

@@ -1,1 +1,88 @@
-export const plaza = {} as const;
+export const plaza = {
+  refresh: 'Refresh',
+  loadMore: 'More posts',
+  offline: 'Offline. These are the last posts you loaded.',
+  offlineMessage: 'The Plaza needs a connection. It loads as soon as you are back online.',
+  feed: {
+    emptyTitle: 'The Plaza is quiet',
+    emptyMessage:
+      'Cooks show two tries of a dish here, side by side. Open one of your remakes and post the first. It’s free.',
+    end: 'That’s every post for now.',
+  },
+  locker: {
+    title: 'Plaza locker',
+    emptyTitle: 'No posts yet',
+    emptyMessage: 'Open a remake in Twin Frame and tap Post to Plaza. Your posts gather here.',
+    hidden: 'Hidden',
+    hiddenExplanation: 'It was reported, so only you can see it.',
+  },
+  chooseRemake: 'Choose a remake',
+  snapshot: {
+    imageLabel: '{{dishName}}, two tries side by side',
+    enlarge: 'Enlarge {{dishName}}',
+    actions: 'More actions for {{dishName}}',
+    own: 'Your post',
+    imageUnavailable: 'The picture didn’t load',
+    reloadImage: 'Load the picture of {{dishName}} again',
+    zoom: 'Zoom in or out',
+  },
+  age: { now: 'Just now', minutes: '{{count}} min ago', hours: '{{count}} h ago' },
+  report: {
+    action: 'Report',
+    description: 'Spam, offensive or out of place',
+    title: 'Report this post',
+    message: 'It leaves your feed at once. The cook is not told who reported it.',
+    reasonLabel: 'Reason',
+    reasons: {
+      spam: { title: 'Spam', description: 'Ads, or the same thing over and over' },
+      offensive: { title: 'Offensive', description: 'Hateful, obscene or violent' },
+      other: { title: 'Something else', description: 'Not food, or not their own cooking' },
+    },
+    confirm: 'Send report',
+    success: 'Thank you. The post has left your feed.',
+  },
+  block: {
+    action: 'Hide this cook’s posts',
+    description: 'You can undo this in Settings',
+    title: 'Hide this cook’s posts?',
+    message:
+      'Everything they post leaves your feed, and they are not told. You can undo this in Settings.',
+    confirm: 'Hide posts',
+    success: 'This cook’s posts are hidden.',
+  },
+  delete: {
+    action: 'Delete post',
+    label: 'Delete the post of {{dishName}}',
+    title: 'Delete this post?',
+    message: 'It leaves the Plaza for everyone. Your remake stays in your log.',
+    confirm: 'Delete',
+    success: 'Post deleted',
+  },
+  post: {
+    title: 'Post to Plaza',
+    caption: 'Caption',
+    captionHint: 'Optional',
+    captionPlaceholder: 'What did you change?',
+    confirm: 'Post',
+    pending: 'Posting…',
+    footnote: 'Free and anonymous. Your notes stay private.',
+    offline: 'Posting needs a connection. Your caption will be kept.',
+    needsReferenceTitle: 'A post needs two tries',
+    needsReference:
+      'The Plaza shows two tries side by side. Pick a reference for this one, or cook the dish again and post the pair.',
+    dismiss: 'Got it',
+    success: 'Posted to Plaza',
+    view: 'View',
+    acceptRules: 'Accept and post',
+    declineRules: 'Not now',
+  },
+  errors: {
+    dailyLimitToday: 'That’s 10 posts in 24 hours. You can post again at {{time}}.',
+    dailyLimitTomorrow: 'That’s 10 posts in 24 hours. You can post again tomorrow at {{time}}.',
+    prohibitedWord:
+      '“{{word}}” isn’t allowed on the Plaza. Take it out of the caption or the dish’s name.',
+    barred:
+      'A moderator has barred this kitchen from posting. The Plaza rules say how to reach them.',
+    gone: 'This post is no longer on the Plaza.',
+  },
+} as const;

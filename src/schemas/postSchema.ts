@@ -1,0 +1,7 @@
+import { z } from 'zod';
+
+import { TEXT_LIMITS } from '@domain/text';
+
+import { createTextSchema } from './textSchema';
+
+export const postFormSchema = z.object({ caption: createTextSchema(TEXT_LIMITS.caption) });
