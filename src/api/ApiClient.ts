@@ -30,7 +30,8 @@ export function createApiClient(adapters: Adapters, session?: ApiSession): ApiCl
     headers: session && { Authorization: `Bearer ${session.sessionToken}` },
     async fetch(request) {
       const isMedia = request.url.startsWith(`${apiUrl}/media`);
-      const signal = AbortSignal.timeout(isMedia ? MEDIA_TIMEOUT_MS : REQUEST_TIMEOUT_MS);
+      const timeout = AbortSignal.timeout(isMedia ? MEDIA_TIMEOUT_MS : REQUEST_TIMEOUT_MS);
+      const signal = AbortSignal.any([request.signal, timeout]);
       const response = await adapters.network.fetch(request, { signal });
       if (response.ok) {
         return response;
