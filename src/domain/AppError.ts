@@ -9,6 +9,7 @@ export type AppErrorCode =
   | 'pin_limit_reached'
   | 'store_unavailable'
   | 'purchase_failed'
+  | 'recording_failed'
   | 'render_failed';
 
 /** An expected failure. The UI translates `code`; `message` is for developers. */

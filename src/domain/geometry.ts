@@ -43,6 +43,7 @@ export interface PhotoPlacement extends Size {
 
 /** Width divided by height, of the frame and of every pane. */
 export const FRAME_ASPECT_RATIO = 3 / 4;
+export const CENTER: Point = { x: 0.5, y: 0.5 };
 export const FULL_CROP: Crop = { x: 0, y: 0, w: 1, h: 1 };
 export const MIN_CROP_SIZE = 0.2;
 export const DEFAULT_ALIGNMENT: Alignment = {
@@ -142,6 +143,16 @@ export function fitPaneWidth(bounds: Size): number {
   return Math.floor(Math.min(bounds.width, bounds.height * FRAME_ASPECT_RATIO));
 }
 
+export function convertPaneToPixels(point: Point, paneWidth: number): Point {
+  'worklet';
+  return { x: point.x * paneWidth, y: point.y * getPaneSize(paneWidth).height };
+}
+
+export function convertPixelsToPane(pixels: Point, paneWidth: number): Point {
+  'worklet';
+  return { x: pixels.x / paneWidth, y: pixels.y / getPaneSize(paneWidth).height };
+}
+
 export function getPhotoPlacement(
   source: AlignedPhoto,
   crop: Crop,
@@ -149,11 +160,11 @@ export function getPhotoPlacement(
 ): PhotoPlacement {
   'worklet';
   const size = getScaledSize(source);
-  const center = mapPhotoToPane({ x: 0.5, y: 0.5 }, source, crop);
+  const center = convertPaneToPixels(mapPhotoToPane(CENTER, source, crop), paneWidth);
   const frameWidth = paneWidth / crop.w;
   return {
-    centerX: center.x * paneWidth,
-    centerY: center.y * getPaneSize(paneWidth).height,
+    centerX: center.x,
+    centerY: center.y,
     width: size.width * frameWidth,
     height: size.height * frameWidth,
     rotationRadians: source.alignment.rotationRadians,
@@ -179,6 +190,20 @@ export function resizeCrop(crop: Crop, size: number, anchor: Point): Crop {
   const side = clamp(size, MIN_CROP_SIZE, 1);
   const framePoint = mapPaneToFrame(anchor, crop);
   return createCrop({ x: framePoint.x - anchor.x * side, y: framePoint.y - anchor.y * side }, side);
+}
+
+/** Returns the frame region that `inner`, a crop in the pane space of `outer`, shows. */
+export function nestCrop(outer: Crop, inner: Crop): Crop {
+  'worklet';
+  const { x, y } = mapPaneToFrame(inner, outer);
+  return { x, y, w: outer.w * inner.w, h: outer.h * inner.h };
+}
+
+/** Returns the alignment that shows the whole photo in the frame. */
+export function getContainingAlignment(photo: Size): Alignment {
+  const size = getScaledSize({ photo, alignment: DEFAULT_ALIGNMENT });
+  const scale = Math.min(1 / size.width, 1 / (size.height * FRAME_ASPECT_RATIO));
+  return { ...DEFAULT_ALIGNMENT, scale };
 }
 
 export function clampAlignment(alignment: Alignment): Alignment {

@@ -10,7 +10,7 @@ export type DiffLine = DiffSegment[];
 /** A space, a number, a word, or one punctuation mark or CJK character. */
 const TOKEN_PATTERN = /\d+(?:[.,/]\d+)*|[^ \d,.;:!?()\u3040-\u30ff\u3400-\u9fff]+|./gu;
 /** Lines that share less than this are shown as one removed and one added line. */
-const MIN_LINE_SIMILARITY = 0.3;
+const MIN_LINE_SIMILARITY = 0.15;
 
 function splitLines(note: string): string[] {
   return note

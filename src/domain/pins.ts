@@ -55,3 +55,14 @@ export function deduplicateLabels(labels: string[]): string[] {
   const keys = labels.map(normalizeSearchText);
   return labels.filter((label, index) => keys.indexOf(normalizeSearchText(label)) === index);
 }
+
+/** Replaces the pin that has `pin.id`, or else inserts `pin` at `index`. */
+export function putPin(pins: Pin[], pin: Pin, index = pins.length): Pin[] {
+  return pins.some(other => other.id === pin.id)
+    ? pins.map(other => (other.id === pin.id ? pin : other))
+    : [...pins.slice(0, index), pin, ...pins.slice(index)];
+}
+
+export function removePin(pins: Pin[], pinId: string): Pin[] {
+  return pins.filter(pin => pin.id !== pinId);
+}

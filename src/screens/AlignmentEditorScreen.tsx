@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { ScreenHeader } from '@components/molecules/ScreenHeader';
-import { Screen } from '@components/templates/Screen';
+import { AlignmentEditor } from '@components/organisms/twinFrame/AlignmentEditor';
+import { RecordScreen } from '@components/templates/RecordScreen';
+import { useComparison } from '@hooks/useRemake';
+import type { ScreenProps } from '@navigation/routes';
 
-export function AlignmentEditorScreen(): ReactElement {
+export function AlignmentEditorScreen({ route }: ScreenProps<'AlignmentEditor'>): ReactElement {
+  const query = useComparison(route.params.remakeId);
   return (
-    <Screen>
-      <ScreenHeader />
-    </Screen>
+    <RecordScreen query={query}>
+      {comparison => <AlignmentEditor comparison={comparison} />}
+    </RecordScreen>
   );
 }

@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { ScreenHeader } from '@components/molecules/ScreenHeader';
-import { Screen } from '@components/templates/Screen';
+import { CropEditor } from '@components/organisms/twinFrame/CropEditor';
+import { RecordScreen } from '@components/templates/RecordScreen';
+import { useComparison } from '@hooks/useRemake';
+import type { ScreenProps } from '@navigation/routes';
 
-export function CropEditorScreen(): ReactElement {
+export function CropEditorScreen({ route }: ScreenProps<'CropEditor'>): ReactElement {
+  const query = useComparison(route.params.remakeId);
   return (
-    <Screen>
-      <ScreenHeader />
-    </Screen>
+    <RecordScreen query={query}>
+      {comparison => <CropEditor comparison={comparison} />}
+    </RecordScreen>
   );
 }

@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { ScreenHeader } from '@components/molecules/ScreenHeader';
-import { Screen } from '@components/templates/Screen';
+import { PinEditorView } from '@components/organisms/pins/PinEditorView';
+import { RecordScreen } from '@components/templates/RecordScreen';
+import { useComparison } from '@hooks/useRemake';
+import type { ScreenProps } from '@navigation/routes';
 
-export function PinEditorScreen(): ReactElement {
+export function PinEditorScreen({ route }: ScreenProps<'PinEditor'>): ReactElement {
+  const query = useComparison(route.params.remakeId);
   return (
-    <Screen>
-      <ScreenHeader />
-    </Screen>
+    <RecordScreen query={query} extendsToBottom>
+      {comparison => <PinEditorView comparison={comparison} initialPinId={route.params.pinId} />}
+    </RecordScreen>
   );
 }

@@ -11,7 +11,7 @@ interface SegmentedControlProps<Value extends string> {
   label: string;
   options: { value: Value; label: string }[];
   value: Value | null;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function SegmentedControl<Value extends string>({

@@ -15,17 +15,23 @@ interface RecordScreenProps<T> {
   /** Null data means that the record was deleted. */
   query: UseQueryResult<T | null>;
   skeleton?: ReactNode;
+  extendsToBottom?: boolean;
   /** Renders the loaded screen, its header included. */
   children(record: T): ReactNode;
 }
 
 /** A screen about one record, with its loading, error and deleted states. */
-export function RecordScreen<T>({ query, skeleton, children }: RecordScreenProps<T>): ReactElement {
+export function RecordScreen<T>({
+  query,
+  skeleton,
+  extendsToBottom,
+  children,
+}: RecordScreenProps<T>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
   if (query.data) {
-    return <Screen>{children(query.data)}</Screen>;
+    return <Screen extendsToBottom={extendsToBottom}>{children(query.data)}</Screen>;
   }
   return (
     <Screen>

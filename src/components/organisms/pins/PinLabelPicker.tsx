@@ -1,0 +1,88 @@
+import { useState, type ReactElement } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@components/atomic/AppText';
+import { ChoiceChip } from '@components/atomic/ChoiceChip';
+import { FormTextField } from '@components/molecules/FormTextField';
+import { TEXT_LIMITS } from '@domain/text';
+import type { PinFormValues } from '@schemas/pinSchema';
+import { GUTTER, SPACING } from '@styles/metrics';
+
+/** About this many chips fit on a phone without scrolling. */
+const VISIBLE_CHIP_COUNT = 3;
+
+interface PinLabelPickerProps {
+  control: Control<PinFormValues>;
+  labels: string[];
+}
+
+export function PinLabelPicker({ control, labels }: PinLabelPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name: 'label' });
+  const [initialLabel] = useState(field.value);
+  const [isTyping, setIsTyping] = useState(false);
+
+  // An existing pin's label moves to the front when it would be out of sight.
+  const isInSight =
+    initialLabel === '' || labels.slice(0, VISIBLE_CHIP_COUNT).includes(initialLabel);
+  const chipLabels = isInSight ? labels : [...new Set([initialLabel, ...labels])];
+
+  function selectLabel(label: string): void {
+    setIsTyping(false);
+    field.onChange(label);
+  }
+
+  return (
+    <View style={styles.picker}>
+      <ScrollView
+        horizontal
+        role='radiogroup'
+        aria-label={t('pins.label')}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps='handled'
+        style={styles.strip}
+        contentContainerStyle={styles.chips}
+      >
+        <ChoiceChip
+          icon='pencil-outline'
+          label={t('pins.customLabel')}
+          isSelected={isTyping}
+          onPress={() => setIsTyping(true)}
+        />
+        {chipLabels.map(label => (
+          <ChoiceChip
+            key={label}
+            label={label}
+            isSelected={!isTyping && label === field.value}
+            onPress={() => selectLabel(label)}
+          />
+        ))}
+      </ScrollView>
+      {isTyping && (
+        <FormTextField
+          control={control}
+          name='label'
+          label={t('pins.label')}
+          placeholder={t('pins.customLabelPlaceholder')}
+          maxLength={TEXT_LIMITS.pinLabel}
+          autoFocus
+          selectTextOnFocus
+          enterKeyHint='done'
+        />
+      )}
+      {!isTyping && fieldState.error && (
+        <AppText role='alert' variant='bodySmall' color='error'>
+          {t('pins.labelRequired')}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { gap: SPACING.xs },
+  strip: { marginHorizontal: -GUTTER },
+  chips: { paddingHorizontal: GUTTER, gap: SPACING.sm },
+});

@@ -1,0 +1,109 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+
+import { PIN_DOT_SIZE } from '@components/atomic/PinDot';
+import type { Pin } from '@domain/entities';
+import {
+  convertPaneToPixels,
+  getPaneSize,
+  mapPhotoToPane,
+  type Point,
+  type Size,
+} from '@domain/geometry';
+import { layoutPinLabels } from '@domain/pinLabelLayout';
+import { filterPinsInCrop, type GhostPin } from '@domain/pins';
+
+import { PinMarker, type PaneView } from './PinMarker';
+
+const PIN_METRICS = { dotRadius: PIN_DOT_SIZE / 2, gap: 4 };
+const UNMEASURED_SIZE = { width: 0, height: 0 };
+
+interface PinLayerProps {
+  pins: Pin[];
+  ghosts: GhostPin[];
+  view: PaneView;
+  /** This pin's label is always shown. */
+  selectedPinId: string | null;
+  /** Shows only the dot of a pin whose label has no free position. */
+  collapsesOverlaps?: boolean;
+  onPressPin(pin: Pin): void;
+  onPressGhost(ghost: GhostPin): void;
+  onMovePin?(pin: Pin, position: Point): void;
+}
+
+/** Draws pins and ghosts over a pane, with their labels inside it and clear of each other. */
+export function PinLayer({
+  pins,
+  ghosts,
+  view,
+  selectedPinId,
+  collapsesOverlaps = false,
+  onPressPin,
+  onPressGhost,
+  onMovePin,
+}: PinLayerProps): ReactElement {
+  const { source, settledCrop, paneWidth } = view;
+  const [labelSizes, setLabelSizes] = useState<Record<string, Size>>({});
+
+  const shownPins = filterPinsInCrop(pins, source, settledCrop);
+  const shownGhosts = filterPinsInCrop(ghosts, source, settledCrop);
+  const requests = [...shownPins, ...shownGhosts].map(pin => ({
+    pinId: pin.id,
+    anchor: convertPaneToPixels(mapPhotoToPane(pin, source, settledCrop), paneWidth),
+    size: labelSizes[pin.id] ?? UNMEASURED_SIZE,
+  }));
+  const layouts = layoutPinLabels(requests, getPaneSize(paneWidth), PIN_METRICS);
+
+  function getLabelOffset(pinId: string): Point | null {
+    const index = requests.findIndex(request => request.pinId === pinId);
+    const anchor = requests[index]?.anchor;
+    const label = layouts[index];
+    const isCollapsed = collapsesOverlaps && label?.isOverlapping && pinId !== selectedPinId;
+    return anchor && label && label.width > 0 && !isCollapsed
+      ? { x: label.x - anchor.x, y: label.y - anchor.y }
+      : null;
+  }
+
+  function recordLabelSize(pinId: string, event: LayoutChangeEvent): void {
+    const { width, height } = event.nativeEvent.layout;
+    setLabelSizes(sizes =>
+      width === 0 || (sizes[pinId]?.width === width && sizes[pinId].height === height)
+        ? sizes
+        : { ...sizes, [pinId]: { width, height } }
+    );
+  }
+
+  const getSharedProps = (pin: Pin) => ({
+    pin,
+    view,
+    isSelected: pin.id === selectedPinId,
+    labelOffset: getLabelOffset(pin.id),
+    onLabelLayout: (event: LayoutChangeEvent) => recordLabelSize(pin.id, event),
+  });
+
+  return (
+    <View style={styles.layer}>
+      {shownGhosts.map(ghost => (
+        <PinMarker
+          key={ghost.id}
+          {...getSharedProps(ghost)}
+          isGhost
+          onPress={() => onPressGhost(ghost)}
+        />
+      ))}
+      {shownPins.map(pin => (
+        <PinMarker
+          key={pin.id}
+          {...getSharedProps(pin)}
+          isGhost={false}
+          onPress={() => onPressPin(pin)}
+          onMove={onMovePin && (position => onMovePin(pin, position))}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, zIndex: 0, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,60 @@
+import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import {
+  clampAlignment,
+  convertPixelsToPane,
+  pivotAlignment,
+  type Alignment,
+  type Size,
+} from '@domain/geometry';
+
+import type { LiveValue } from './useLiveValue';
+
+/** Drag, pinch and twist, over a pane that shows the whole frame. */
+export function useAlignmentGesture(
+  { live, settle }: LiveValue<Alignment>,
+  photo: Size,
+  paneWidth: number
+): ComposedGesture {
+  function handleEnd(): void {
+    'worklet';
+    scheduleOnRN(settle, live.get());
+  }
+
+  const pan = Gesture.Pan()
+    .withTestId('alignment-pan')
+    .minDistance(0)
+    .averageTouches(true)
+    .onChange(({ changeX, changeY }) => {
+      'worklet';
+      const alignment = live.get();
+      const change = convertPixelsToPane({ x: changeX, y: changeY }, paneWidth);
+      const offsetX = alignment.offsetX + change.x;
+      const offsetY = alignment.offsetY + change.y;
+      live.set(clampAlignment({ ...alignment, offsetX, offsetY }));
+    })
+    .onEnd(handleEnd);
+
+  const pinch = Gesture.Pinch()
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      'worklet';
+      const alignment = live.get();
+      const pivot = convertPixelsToPane({ x: focalX, y: focalY }, paneWidth);
+      const scale = alignment.scale * scaleChange;
+      live.set(pivotAlignment({ photo, alignment }, { scale }, pivot));
+    })
+    .onEnd(handleEnd);
+
+  const rotation = Gesture.Rotation()
+    .onChange(({ rotationChange, anchorX, anchorY }) => {
+      'worklet';
+      const alignment = live.get();
+      const pivot = convertPixelsToPane({ x: anchorX, y: anchorY }, paneWidth);
+      const rotationRadians = alignment.rotationRadians + rotationChange;
+      live.set(pivotAlignment({ photo, alignment }, { rotationRadians }, pivot));
+    })
+    .onEnd(handleEnd);
+
+  return Gesture.Simultaneous(pan, pinch, rotation);
+}

@@ -1,0 +1,48 @@
+import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { convertPixelsToPane, moveCrop, resizeCrop, type Crop } from '@domain/geometry';
+
+import type { LiveValue } from './useLiveValue';
+
+interface CropGestureOptions {
+  /** The gesture's view is one pane, or two side by side. */
+  paneWidth: number;
+  /** False lets a one-finger drag scroll the screen instead. */
+  isPanEnabled: boolean;
+}
+
+/** Pinch and pan that move the photo under the fingers by changing the crop that shows it. */
+export function useCropGesture(
+  { live, settle }: LiveValue<Crop>,
+  { paneWidth, isPanEnabled }: CropGestureOptions
+): ComposedGesture {
+  function handleEnd(): void {
+    'worklet';
+    scheduleOnRN(settle, live.get());
+  }
+
+  const pan = Gesture.Pan()
+    .withTestId('crop-pan')
+    .enabled(isPanEnabled)
+    .averageTouches(true)
+    .onChange(({ changeX, changeY }) => {
+      'worklet';
+      const crop = live.get();
+      const change = convertPixelsToPane({ x: changeX, y: changeY }, paneWidth);
+      live.set(moveCrop(crop, { x: -change.x * crop.w, y: -change.y * crop.h }));
+    })
+    .onEnd(handleEnd);
+
+  const pinch = Gesture.Pinch()
+    .withTestId('crop-pinch')
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      'worklet';
+      const crop = live.get();
+      const anchor = convertPixelsToPane({ x: focalX % paneWidth, y: focalY }, paneWidth);
+      live.set(resizeCrop(crop, crop.w / scaleChange, anchor));
+    })
+    .onEnd(handleEnd);
+
+  return Gesture.Simultaneous(pan, pinch);
+}

@@ -1,0 +1,67 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import type { Pin } from '@domain/entities';
+import type { Point } from '@domain/geometry';
+import { putPin, removePin } from '@domain/pins';
+import { updateRemake } from '@services/log/remakeService';
+
+import { useKitchen } from './useKitchen';
+
+type PinEdit = (pins: Pin[]) => Pin[];
+
+/** Each edit is stored at once and resolves to whether it was; a snackbar reports a failure. */
+export interface PinEdits {
+  canUndo: boolean;
+  savePin(pin: Pin): Promise<boolean>;
+  movePin(pinId: string, position: Point): Promise<boolean>;
+  deletePin(pinId: string): Promise<boolean>;
+  undoLastEdit(): Promise<void>;
+}
+
+/** Returns the edit that restores one pin to its state in `before`, leaving the others alone. */
+function createInverseEdit(before: Pin[], pinId: string): PinEdit {
+  const index = before.findIndex(pin => pin.id === pinId);
+  const original = before[index];
+  return pins => (original ? putPin(pins, original, index) : removePin(pins, pinId));
+}
+
+export function usePinEdits(remakeId: string): PinEdits {
+  const kitchen = useKitchen();
+  const [undoStack, setUndoStack] = useState<PinEdit[]>([]);
+  const mutation = useMutation({
+    async mutationFn(edit: PinEdit) {
+      let before: Pin[] = [];
+      await updateRemake(kitchen, remakeId, ({ pins }) => {
+        before = pins;
+        return { pins: edit(pins) };
+      });
+      return before;
+    },
+  });
+
+  /** Resolves to the pins before the edit, or to null when it failed. */
+  const storeEdit = (edit: PinEdit) => mutation.mutateAsync(edit).catch(() => null);
+
+  async function editPin(pinId: string, edit: PinEdit): Promise<boolean> {
+    const before = await storeEdit(edit);
+    if (before) {
+      setUndoStack(stack => [...stack, createInverseEdit(before, pinId)]);
+    }
+    return before !== null;
+  }
+
+  return {
+    canUndo: undoStack.length > 0,
+    savePin: pin => editPin(pin.id, pins => putPin(pins, pin)),
+    movePin: (pinId, { x, y }) =>
+      editPin(pinId, pins => pins.map(pin => (pin.id === pinId ? { ...pin, x, y } : pin))),
+    deletePin: pinId => editPin(pinId, pins => removePin(pins, pinId)),
+    async undoLastEdit() {
+      const inverseEdit = undoStack.at(-1);
+      if (inverseEdit && (await storeEdit(inverseEdit))) {
+        setUndoStack(stack => stack.filter(edit => edit !== inverseEdit));
+      }
+    },
+  };
+}

@@ -1,0 +1,17 @@
+import { z } from 'zod';
+
+import { TEXT_LIMITS } from '@domain/text';
+
+import { createTextSchema } from './textSchema';
+
+export const pinFormSchema = z.object({
+  id: z.string(),
+  label: createTextSchema(TEXT_LIMITS.pinLabel).min(1, 'pins.labelRequired'),
+  x: z.number(),
+  y: z.number(),
+  note: createTextSchema(TEXT_LIMITS.pinNote),
+  voiceFileName: z.string().nullable(),
+  createdAt: z.string(),
+});
+
+export type PinFormValues = z.infer<typeof pinFormSchema>;
