@@ -5,3 +5,7 @@ export function pickChangedFields<T extends object>(initial: NoInfer<T>, current
   );
   return Object.fromEntries(changedEntries) as Partial<T>;
 }
+
+export function hasChangedFields<T extends object>(initial: NoInfer<T>, current: T): boolean {
+  return Object.keys(pickChangedFields(initial, current)).length > 0;
+}

@@ -19,9 +19,12 @@ import {
 
 import { useKitchen } from './useKitchen';
 
-export function useDish(dishId: string): UseQueryResult<Dish | null> {
+export function useDish(dishId: string | null): UseQueryResult<Dish | null> {
   const kitchen = useKitchen();
-  return useQuery({ queryKey: ['log', 'dish', dishId], queryFn: () => loadDish(kitchen, dishId) });
+  return useQuery({
+    queryKey: ['log', 'dish', dishId],
+    queryFn: () => (dishId === null ? null : loadDish(kitchen, dishId)),
+  });
 }
 
 export function useDishOverview(dishId: string): UseQueryResult<DishOverview | null> {

@@ -1,12 +1,84 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { IconAction } from '@components/atomic/IconAction';
+import { PillButton } from '@components/atomic/PillButton';
+import { DishMenu } from '@components/dialogs/DishMenu';
+import { ACTION_BAR_ITEM, ActionBar } from '@components/molecules/ActionBar';
+import { EmptyState } from '@components/molecules/EmptyState';
 import { ScreenHeader } from '@components/molecules/ScreenHeader';
-import { Screen } from '@components/templates/Screen';
+import { DishHeading } from '@components/organisms/dishes/DishHeading';
+import { DishTimeline } from '@components/organisms/dishes/DishTimeline';
+import { ExportButton } from '@components/organisms/exports/ExportButton';
+import { RecordScreen } from '@components/templates/RecordScreen';
+import { useDishOverview } from '@hooks/useDish';
+import { useDrafts } from '@hooks/useRemakeDraft';
+import type { ScreenProps } from '@navigation/routes';
+import { layout } from '@styles/layout';
 
-export function DishDetailScreen(): ReactElement {
+export function DishDetailScreen({ route, navigation }: ScreenProps<'DishDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const { dishId } = route.params;
+  const query = useDishOverview(dishId);
+  const hasDraft = useDrafts().some(({ target }) => target.dishId === dishId && !target.remakeId);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
   return (
-    <Screen>
-      <ScreenHeader />
-    </Screen>
+    <RecordScreen query={query}>
+      {overview => (
+        <>
+          <ScreenHeader>
+            <IconAction
+              icon='pencil-outline'
+              label={t('dishes.edit')}
+              onPress={() => navigation.navigate('DishForm', { dishId })}
+            />
+            <IconAction
+              icon='dots-vertical'
+              label={t('common.moreActions')}
+              onPress={() => setIsMenuOpen(true)}
+            />
+          </ScreenHeader>
+          {overview.remakeCount > 0 ? (
+            <DishTimeline overview={overview} />
+          ) : (
+            <>
+              <View style={layout.gutter}>
+                <DishHeading overview={overview} />
+              </View>
+              <EmptyState
+                icons={['pot-steam-outline', 'camera-plus-outline']}
+                title={t('dishes.detail.emptyTitle')}
+                message={t('dishes.detail.emptyMessage')}
+              />
+            </>
+          )}
+          <ActionBar>
+            {overview.remakeCount > 0 && (
+              <ExportButton
+                label={t('exportFiles.types.chapterStrip')}
+                request={{ type: 'chapterStrip', dishId }}
+                style={ACTION_BAR_ITEM}
+              />
+            )}
+            <PillButton
+              icon={hasDraft ? 'pencil-outline' : 'camera-plus-outline'}
+              label={t(hasDraft ? 'remakeForm.draft.resumeButton' : 'remakes.add')}
+              onPress={() => navigation.navigate('RemakeForm', { dishId })}
+              style={ACTION_BAR_ITEM}
+            />
+          </ActionBar>
+          {isMenuOpen && (
+            <DishMenu
+              dish={overview.dish}
+              remakeCount={overview.remakeCount}
+              onClose={() => setIsMenuOpen(false)}
+              onDeleted={() => navigation.goBack()}
+            />
+          )}
+        </>
+      )}
+    </RecordScreen>
   );
 }

@@ -6,7 +6,7 @@ import {
   storeEditedRemake,
 } from '@database/repositories/localEditRepository';
 import { listDishAttempts } from '@database/repositories/remakeRepository';
-import { pickChangedFields } from '@domain/changedFields';
+import { hasChangedFields, pickChangedFields } from '@domain/changedFields';
 import type { DishOverview } from '@domain/dishList';
 import type { Dish } from '@domain/entities';
 
@@ -74,9 +74,8 @@ export async function saveDishForm(
   if (!initialDish) {
     return (await createDish(kitchen, input)).id;
   }
-  const changes = pickChangedFields(initialDish, input);
-  if (Object.keys(changes).length > 0) {
-    await updateDish(kitchen, initialDish.id, changes);
+  if (hasChangedFields(initialDish, input)) {
+    await updateDish(kitchen, initialDish.id, pickChangedFields(initialDish, input));
   }
   return initialDish.id;
 }

@@ -1,1 +1,21 @@
-export const remakes = {} as const;
+export const remakes = {
+  add: 'New remake',
+  search: 'Search remakes',
+  closeSearch: 'Close search',
+  emptyTitle: 'No remakes yet',
+  emptyMessage: 'Photograph tonight’s plate, and it will be here with its notes.',
+  emptyMessageWithoutDishes: 'Add a dish first. Each night you cook it will then show up here.',
+  addDish: 'Add a dish',
+  showOlder: 'Show older remakes',
+  showNewer: 'Show newer remakes',
+  showNotes: 'Notes of {{name}}, Try {{attemptNumber}}',
+  noNote: 'Nothing noted',
+  morePins: '+{{count}}',
+  dishPicker: {
+    title: 'What did you cook?',
+    search: 'Find a dish',
+    addDish: 'A new dish',
+    addNamedDish: 'Add “{{name}}” as a new dish',
+    showMore: 'Show more dishes',
+  },
+} as const;

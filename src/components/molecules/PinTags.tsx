@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Tag } from '@components/atomic/Tag';
+import type { Pin } from '@domain/entities';
+import { deduplicateLabels } from '@domain/pins';
+import { layout } from '@styles/layout';
+
+interface PinTagsProps {
+  pins: Pin[];
+  /** Further labels are only counted. */
+  maxLabelCount: number;
+  /** Tags that come before the pins'. */
+  children?: ReactNode;
+}
+
+export function PinTags({ pins, maxLabelCount, children }: PinTagsProps): ReactElement {
+  const { t } = useTranslation();
+  const labels = deduplicateLabels(pins.map(pin => pin.label));
+  const hiddenCount = labels.length - maxLabelCount;
+  return (
+    <View style={styles.tags}>
+      {children}
+      {labels.slice(0, maxLabelCount).map(label => (
+        <Tag key={label} label={label} />
+      ))}
+      {hiddenCount > 0 && <Tag label={t('remakes.morePins', { count: hiddenCount })} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tags: { ...layout.wrapRow, gap: 6 },
+});

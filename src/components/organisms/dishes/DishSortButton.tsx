@@ -1,0 +1,40 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconAction } from '@components/atomic/IconAction';
+import { ActionSheet } from '@components/dialogs/ActionSheet';
+import { DISH_SORT_ORDERS, type DishSortOrder } from '@domain/dishList';
+import { useSaveDishSortOrder } from '@hooks/useDishList';
+
+const ICONS = {
+  lastCooked: 'clock-outline',
+  name: 'sort-alphabetical-variant',
+  remakeCount: 'repeat',
+} as const;
+
+interface DishSortButtonProps {
+  sortOrder: DishSortOrder;
+}
+
+export function DishSortButton({ sortOrder }: DishSortButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const saveSortOrder = useSaveDishSortOrder();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <IconAction icon='sort' label={t('dishes.sort')} onPress={() => setIsSheetOpen(true)} />
+      {isSheetOpen && (
+        <ActionSheet
+          title={t('dishes.sort')}
+          actions={DISH_SORT_ORDERS.map(order => ({
+            title: t(`dishes.sortOrders.${order}`),
+            icon: ICONS[order],
+            isSelected: order === sortOrder,
+            onPress: () => saveSortOrder.mutate(order),
+          }))}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

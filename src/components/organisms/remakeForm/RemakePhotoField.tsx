@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { InlineNotice } from '@components/molecules/InlineNotice';
+import type { Attempt } from '@domain/entities';
+import type { PhotoImport } from '@hooks/usePhotoImport';
+import type { RemakeFormApi } from '@hooks/useRemakeForm';
+
+import { PhotoField } from '../PhotoField';
+import { OverlayCamera } from './OverlayCamera';
+
+interface RemakePhotoFieldProps {
+  control: RemakeFormApi['control'];
+  photoImport: PhotoImport;
+  reference: Attempt | null;
+}
+
+export function RemakePhotoField({
+  control,
+  photoImport,
+  reference,
+}: RemakePhotoFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { field: photo } = useController({ control, name: 'photo' });
+  const { field: keepsPins } = useController({ control, name: 'keepsPins' });
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+
+  async function openOverlayCamera(): Promise<void> {
+    Keyboard.dismiss();
+    setIsCameraOpen(await photoImport.cameraPermission.request());
+  }
+
+  return (
+    <>
+      <PhotoField
+        photo={photo.value}
+        photoImport={photoImport}
+        extraAction={
+          reference && {
+            icon: 'vector-arrange-below',
+            label: t('remakeForm.photo.matchReference'),
+            onPress: () => void openOverlayCamera(),
+          }
+        }
+      />
+      {!keepsPins.value && (
+        <InlineNotice
+          icon='map-marker-off-outline'
+          message={t('remakeForm.pins.removalNotice')}
+          action={{ label: t('remakeForm.pins.keep'), onPress: () => keepsPins.onChange(true) }}
+        />
+      )}
+      {isCameraOpen && reference && (
+        <OverlayCamera
+          reference={reference}
+          onCapture={picked => {
+            setIsCameraOpen(false);
+            photoImport.importPhoto(picked);
+          }}
+          onClose={() => setIsCameraOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { and, sql, type SQL } from 'drizzle-orm';
+
+import type { Comparison } from '@domain/entities';
+import { parseSearchTerms } from '@domain/search';
+
+import type { Executor } from '../Database';
+import { findDishesById } from './dishListRepository';
+import { findAttemptsById, listAttempts, type AttemptQuery } from './remakeRepository';
+
+/** Each term must be in the remake's text or in its dish's name. */
+function buildSearchCondition(searchText: string): SQL | undefined {
+  return and(
+    ...parseSearchTerms(searchText).map(
+      term => sql`(
+        instr(remakes.search_text, ${term})
+        OR remakes.dish_id IN (SELECT id FROM dishes WHERE instr(search_name, ${term}))
+      )`
+    )
+  );
+}
+
+/** Lists the remakes of all dishes, newest first, each with its dish and its reference. */
+export async function listComparisons(
+  executor: Executor,
+  searchText: string,
+  page: Omit<AttemptQuery, 'where'>
+): Promise<Comparison[]> {
+  const remakes = await listAttempts(executor, {
+    ...page,
+    where: buildSearchCondition(searchText),
+  });
+  const dishes = await findDishesById(
+    executor,
+    remakes.map(remake => remake.dishId)
+  );
+  const references = await findAttemptsById(
+    executor,
+    remakes.map(remake => remake.referenceRemakeId)
+  );
+  return remakes.flatMap(remake => {
+    const dish = dishes.get(remake.dishId);
+    const reference = references.get(remake.referenceRemakeId ?? '') ?? null;
+    return dish ? [{ dish, remake, reference }] : [];
+  });
+}
