@@ -4,6 +4,7 @@ import { ImageFormat } from '@shopify/react-native-skia/lib/module/skia/types';
 import type { Graphics } from '@adapters/output';
 import { AppError } from '@domain/AppError';
 import type { Size } from '@domain/geometry';
+import type { Rectangle } from '@domain/pinLabelLayout';
 import { LIGHT_COLORS, type ColorName } from '@styles/colors';
 
 interface SkiaObject {
@@ -33,6 +34,11 @@ export function createPaint(drawing: Drawing, color: ColorName): SkPaint {
   paint.setAntiAlias(true);
   paint.setColor(skia.Color(LIGHT_COLORS[color]));
   return paint;
+}
+
+export function drawPill(drawing: Drawing, rectangle: Rectangle, paint: SkPaint): void {
+  const radius = rectangle.height / 2;
+  drawing.canvas.drawRRect({ rect: rectangle, rx: radius, ry: radius }, paint);
 }
 
 /** Runs `draw` on a canvas of `layoutSize`. Only pixels are encoded, so no photo's metadata is. */

@@ -9,9 +9,8 @@ import { FULL_CROP, type Point } from '@domain/geometry';
 import { formatDate } from '@translations/dateLabels';
 import { i18n } from '@translations/i18n';
 
-import { createPaint, drawJpeg, type Drawing } from './Drawing';
+import { createPaint, drawJpeg, drawPill, type Drawing } from './Drawing';
 import { drawPane, type WithJpeg } from './drawPane';
-import { drawPill } from './drawPins';
 import { drawDishName, drawWordmark } from './drawTitle';
 import { layoutText } from './textBlock';
 
@@ -37,7 +36,7 @@ function drawBestTag(drawing: Drawing, { x, y }: Point): void {
   const text = layoutText(drawing, i18n.t('common.best'), style);
   const pill = { x, y, width: text.width + 56, height: 60 };
   drawPill(drawing, pill, createPaint(drawing, 'primary'));
-  text.draw({ x: x + 28, y: y + (pill.height - text.height) / 2 });
+  text.drawCentered({ x: x + pill.width / 2, y: y + pill.height / 2 });
 }
 
 /** Draws a segment of the timeline under a pane, and the attempt's number and date under that. */

@@ -15,6 +15,7 @@ interface CompositeContent {
   remake: WithJpeg<Attempt>;
 }
 
+/** Lengths are in layout units. */
 const EDGE_LENGTH = 1080;
 const MARGIN = 40;
 const PANE_WIDTH = 537;
@@ -23,15 +24,13 @@ const ROLE_TOP = 936;
 const ATTEMPT_TOP = 982;
 const TITLE_BOUNDS = { x: MARGIN, y: 34, width: EDGE_LENGTH - 2 * MARGIN, height: 120 };
 
-/** The square's edge and its panes, in layout units. */
-export const COMPOSITE_LAYOUT = {
-  edgeLength: EDGE_LENGTH,
+const PANES = {
   reference: { x: 0, y: PANE_TOP, width: PANE_WIDTH },
   remake: { x: EDGE_LENGTH - PANE_WIDTH, y: PANE_TOP, width: PANE_WIDTH },
 } as const;
 
 function drawCaption(drawing: Drawing, role: 'reference' | 'remake', attempt: Attempt): void {
-  const x = COMPOSITE_LAYOUT[role].x + MARGIN;
+  const x = PANES[role].x + MARGIN;
   layoutText(drawing, i18n.t(`common.${role}`), {
     font: 'body',
     fontSize: 31,
@@ -50,8 +49,8 @@ export function drawComposite(
   { dishName, reference, remake }: CompositeContent,
   output: JpegOutput
 ): Uint8Array {
-  const referencePane = { ...COMPOSITE_LAYOUT.reference, crop: remake.crop };
-  const remakePane = { ...COMPOSITE_LAYOUT.remake, crop: remake.crop };
+  const referencePane = { ...PANES.reference, crop: remake.crop };
+  const remakePane = { ...PANES.remake, crop: remake.crop };
 
   return drawJpeg(graphics, { width: EDGE_LENGTH, height: EDGE_LENGTH }, output, drawing => {
     drawDishName(drawing, dishName, 64, TITLE_BOUNDS);

@@ -17,6 +17,7 @@ export interface TextStyle {
 export interface TextBlock extends Size {
   isRightToLeft: boolean;
   draw(topLeft: Point): void;
+  drawCentered(center: Point): void;
 }
 
 const FONTS = {
@@ -82,13 +83,16 @@ export function layoutText(
   const paragraph = drawing.track(buildParagraph(drawing.graphics, text, style, direction));
   paragraph.layout(maxWidth);
   const width = paragraph.getLongestLine();
+  const height = paragraph.getHeight();
   // Right-to-left lines start at the right edge of `maxWidth`.
   const indent = isRightToLeft ? maxWidth - width : 0;
+  const draw = ({ x, y }: Point) => paragraph.paint(drawing.canvas, x - indent, y);
   return {
     width,
-    height: paragraph.getHeight(),
+    height,
     isRightToLeft,
-    draw: ({ x, y }) => paragraph.paint(drawing.canvas, x - indent, y),
+    draw,
+    drawCentered: ({ x, y }) => draw({ x: x - width / 2, y: y - height / 2 }),
   };
 }
 

@@ -1,4 +1,5 @@
 export const images = {
+  numberedPin: '{{number}} · {{label}}',
   period: '{{firstDate}} – {{lastDate}}',
   chapterSummary_one: '{{count}} try · {{period}}',
   chapterSummary_other: '{{count}} tries · {{period}}',
