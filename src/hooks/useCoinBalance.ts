@@ -1,11 +1,6 @@
-import { useQuery } from '@tanstack/react-query';
+import { useCoinLedger } from './useCoinLedger';
 
-import { fetchLedgerPage } from '@services/coins/ledgerService';
-
-import { useKitchen } from './useKitchen';
-
+/** The last known balance while offline; null until this phone has read one. */
 export function useCoinBalance(): number | null {
-  const kitchen = useKitchen();
-  const ledger = useQuery({ queryKey: ['coins'], queryFn: () => fetchLedgerPage(kitchen, null) });
-  return ledger.data?.balance ?? null;
+  return useCoinLedger().balance;
 }

@@ -4,7 +4,7 @@ export const coins = {
   count_other: '{{count}} coins',
   unknownBalance: 'Your coins',
   balanceHint: 'Only exports cost coins. No subscription.',
-  offline: 'You’re offline. This is your last known balance.',
+  lastKnownHint: 'Your last known balance.',
 
   packs: {
     title: 'Add coins',

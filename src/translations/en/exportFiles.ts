@@ -16,8 +16,8 @@ export const exportFiles = {
   formats: { a4: 'PDF · A4', letter: 'PDF · US Letter' },
   offline: 'Exports need a connection',
   notEnoughCoins: 'Not enough coins',
-  missingCoins_one: 'Add 1 more to export this.',
-  missingCoins_other: 'Add {{count}} more to export this.',
+  missingCoins_one: 'This export needs 1 more coin.',
+  missingCoins_other: 'This export needs {{count}} more coins.',
   progress: {
     stored: 'Getting ready…',
     spent: 'Making your file…',
@@ -56,7 +56,8 @@ export const exportFiles = {
   picker: {
     title: 'Choose tries',
     count: '{{selectedCount}} chosen, up to {{maxCount}}',
-    limitReached: 'A strip holds {{maxCount}} tries. Take one out to add another.',
+    minimum: 'A strip needs at least one try.',
+    maximum: 'A strip holds {{maxCount}} tries. Take one out to add another.',
   },
 
   list: {
@@ -67,6 +68,8 @@ export const exportFiles = {
       'Export from Twin Frame, a dish or your week board. The files wait here to be shared again, free.',
     openDishes: 'Go to Dishes',
     details: '{{type}} · {{date}}',
+    pdf: 'PDF',
+    image: 'JPEG',
     share: 'Share',
     shareLabel: 'Share {{fileName}}',
     finishLabel: 'Finish {{fileName}}',
@@ -91,17 +94,17 @@ export const exportFiles = {
     offerCancel: 'Not now',
   },
 
-  fileNames: {
-    remakeSheet: '{{title}} – Try {{attemptNumber}}.pdf',
-    pair: '{{title}} – Try {{referenceNumber}} and Try {{attemptNumber}}.jpg',
-    chapterStrip: '{{title}} – Chapter strip.jpg',
-    weekBoard: 'Week board – {{title}}.pdf',
+  /** Each follows the dish's name or the week's dates. */
+  fileSuffixes: {
+    remakeSheet: ' – Try {{attemptNumber}}.pdf',
+    pair: ' – Try {{referenceNumber}} and Try {{attemptNumber}}.jpg',
+    chapterStrip: ' – Chapter strip.jpg',
+    weekBoard: ' – Week board.pdf',
   },
 
   /** Text printed in the PDFs. */
   pages: {
     bestAttempt: 'Best so far',
-    pins: 'Texture pins',
     pinOutsideCrop: 'Outside this crop',
     pinHasVoiceNote: 'Voice note in the app',
     ratedAgainst: 'Against Try {{attemptNumber}}',
@@ -115,6 +118,5 @@ export const exportFiles = {
     dishCount_other: '{{count}} dishes',
     attemptBesideReference: 'Try {{attemptNumber}}, beside Try {{referenceNumber}}',
     rating: '{{quality}}: {{rating}}',
-    pinLabels: 'Pins: {{labels}}',
   },
 } as const;

@@ -1,0 +1,111 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { AppIcon } from '@components/atomic/AppIcon';
+import { AppText } from '@components/atomic/AppText';
+import { Card } from '@components/atomic/Card';
+import { IconAction } from '@components/atomic/IconAction';
+import { Tag } from '@components/atomic/Tag';
+import { Touchable } from '@components/atomic/Touchable';
+import { toCalendarDate } from '@domain/calendarDates';
+import { isPdfExport, type ExportRecord } from '@domain/exports';
+import { getPaneSize } from '@domain/geometry';
+import { useExportThumbnailUri } from '@hooks/useExports';
+import { useToday } from '@hooks/useToday';
+import { layout } from '@styles/layout';
+import { RADII, SPACING } from '@styles/metrics';
+import { useAppTheme } from '@styles/theme';
+import { formatDate } from '@translations/dateLabels';
+
+interface ExportRowProps {
+  record: ExportRecord;
+  isBusy: boolean;
+  /** Shares a completed export, and continues any other. */
+  onPress(): void;
+  onShowActions(): void;
+}
+
+export function ExportRow({
+  record,
+  isBusy,
+  onPress,
+  onShowActions,
+}: ExportRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const today = useToday();
+  const thumbnailUri = useExportThumbnailUri(record);
+  const { fileName, request, status } = record;
+  const isCompleted = status === 'completed';
+  const details = t('exportFiles.list.details', {
+    type: t(`exportFiles.types.${request.type}`),
+    date: formatDate(toCalendarDate(new Date(record.createdAt)), 'short', today),
+  });
+
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        aria-label={t(`exportFiles.list.${isCompleted ? 'shareLabel' : 'finishLabel'}`, {
+          fileName,
+        })}
+        aria-busy={isBusy}
+        onPress={isBusy ? undefined : onPress}
+        style={styles.body}
+      >
+        <View style={[styles.thumbnail, { backgroundColor: colors.surfaceVariant }]}>
+          {thumbnailUri ? (
+            <Image
+              source={thumbnailUri}
+              recyclingKey={record.id}
+              alt=''
+              style={StyleSheet.absoluteFill}
+            />
+          ) : (
+            <AppIcon name='file-clock-outline' color='onSurfaceVariant' />
+          )}
+        </View>
+        <View style={styles.text}>
+          <AppText variant='titleMedium' numberOfLines={2}>
+            {fileName.replace(/\.\w+$/, '')}
+          </AppText>
+          <AppText variant='bodySmall' color='onSurfaceVariant'>
+            {details}
+          </AppText>
+          {isCompleted ? (
+            <Tag label={t(`exportFiles.list.${isPdfExport(request.type) ? 'pdf' : 'image'}`)} />
+          ) : (
+            <Tag
+              tone='secondary'
+              label={t(`exportFiles.list.${status === 'refunding' ? 'refunding' : 'unfinished'}`)}
+            />
+          )}
+        </View>
+        {isBusy ? (
+          <ActivityIndicator color={colors.primary} aria-hidden />
+        ) : (
+          <AppIcon name={isCompleted ? 'export-variant' : 'refresh'} color='primary' />
+        )}
+      </Touchable>
+      <IconAction
+        icon='dots-vertical'
+        color='onSurfaceVariant'
+        label={t('exportFiles.list.actionsLabel', { fileName })}
+        onPress={onShowActions}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', marginBottom: SPACING.md },
+  body: { ...layout.row, flex: 1, gap: SPACING.md, padding: SPACING.md, paddingRight: SPACING.xs },
+  thumbnail: {
+    ...layout.center,
+    ...getPaneSize(60),
+    borderRadius: RADII.small,
+    overflow: 'hidden',
+  },
+  text: { flex: 1, alignItems: 'flex-start', gap: SPACING.xs },
+});

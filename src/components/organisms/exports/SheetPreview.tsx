@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@components/atomic/AppText';
+import { clamp } from '@domain/geometry';
+import { useSheetLayout } from '@hooks/useExportRun';
+import type { SheetSource } from '@services/exports/renderExport';
+import { GUTTER, SPACING } from '@styles/metrics';
+import { SHEET_COLORS } from '@styles/sheetStyles';
+
+import { SheetNodeView } from './SheetNodeView';
+
+/** Leaves the cost and the button in view. */
+const RESERVED_HEIGHT = 440;
+const MIN_PAGE_HEIGHT = 150;
+const MAX_PAGE_HEIGHT = 520;
+
+interface SheetPreviewProps {
+  source: SheetSource;
+}
+
+/** A PDF's first page, laid out at its printed size and scaled down. */
+export function SheetPreview({ source }: SheetPreviewProps): ReactElement {
+  const { t } = useTranslation();
+  const window = useWindowDimensions();
+  const { paper, root } = useSheetLayout(source);
+
+  const maxHeight = clamp(window.height - RESERVED_HEIGHT, MIN_PAGE_HEIGHT, MAX_PAGE_HEIGHT);
+  const scale = Math.min(maxHeight / paper.height, (window.width - 2 * GUTTER) / paper.width);
+  const { width, height, margin } = paper;
+  const label = t('exportFiles.previewLabel', { type: t(`exportFiles.types.${source.type}`) });
+  return (
+    <View style={styles.container}>
+      <View
+        accessible
+        role='img'
+        aria-label={label}
+        style={[styles.frame, { width: width * scale, height: height * scale }]}
+      >
+        <View
+          aria-hidden
+          style={[styles.page, { width, height, padding: margin, transform: [{ scale }] }]}
+        >
+          <View style={styles.printableArea}>
+            <SheetNodeView node={root} />
+          </View>
+        </View>
+      </View>
+      <AppText variant='bodySmall' color='onSurfaceVariant'>
+        {t(`exportFiles.formats.${paper.name}`)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', gap: SPACING.sm },
+  frame: {
+    overflow: 'hidden',
+    borderRadius: SPACING.xs,
+    backgroundColor: SHEET_COLORS.paper,
+    boxShadow: '0 1px 8px rgba(0, 0, 0, 0.22)',
+  },
+  page: { position: 'absolute', top: 0, left: 0, transformOrigin: 'left top' },
+  printableArea: { flex: 1, overflow: 'hidden' },
+});

@@ -1,0 +1,78 @@
+import {
+  keepPreviousData,
+  useMutation,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useState } from 'react';
+
+import type { ExportRequest, ExportStatus } from '@domain/exports';
+import type { Sheet } from '@rendering/sheets/sheetNodes';
+import { finishExport, storeExport, type ExportOutcome } from '@services/exports/exportPipeline';
+import { loadExportContent, type ExportContent } from '@services/exports/exportSource';
+import { layoutSheet, type SheetSource } from '@services/exports/renderExport';
+
+import { useCoinBalance } from './useCoinBalance';
+import { useExports, useShareExport } from './useExports';
+import { useKitchen } from './useKitchen';
+
+export interface ExportRun {
+  /** The last step that finished; null unless the export is running. */
+  progress: ExportStatus | null;
+  /** Stays at its value before the spend until the cook has the file or the coins. */
+  balance: number | null;
+  outcome: ExportOutcome | undefined;
+  /** A failure before any spend. */
+  error: Error | null;
+  /** Continues the same export after an interruption. */
+  start(request: ExportRequest): void;
+}
+
+export function useExportContent(request: ExportRequest): UseQueryResult<ExportContent> {
+  const kitchen = useKitchen();
+  return useQuery({
+    queryKey: ['log', 'exportContent', request],
+    queryFn: () => loadExportContent(kitchen, request),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useSheetLayout(source: SheetSource): Sheet {
+  return layoutSheet(useKitchen(), source);
+}
+
+/** Runs an export, then calls `onCompleted` and opens the share sheet. */
+export function useExportRun(onCompleted: () => void): ExportRun {
+  const kitchen = useKitchen();
+  const currentBalance = useCoinBalance();
+  const records = useExports().data;
+  const share = useShareExport();
+  const [started, setStarted] = useState<{ exportId: string; balance: number | null } | null>(null);
+
+  const run = useMutation({
+    async mutationFn(request: ExportRequest) {
+      const exportId = started?.exportId ?? (await storeExport(kitchen, request)).id;
+      setStarted(started ?? { exportId, balance: currentBalance });
+      return finishExport(kitchen, exportId);
+    },
+    onSuccess(outcome) {
+      if (outcome.status === 'cancelled') {
+        setStarted(null);
+      } else if (outcome.status === 'completed') {
+        kitchen.adapters.haptics.playLightImpact();
+        onCompleted();
+        share.mutate(outcome.record);
+      }
+    },
+    meta: { showsErrorInline: true },
+  });
+
+  const status = records?.find(record => record.id === started?.exportId)?.status;
+  return {
+    progress: run.isPending ? (status ?? 'stored') : null,
+    balance: started ? started.balance : currentBalance,
+    outcome: run.data,
+    error: run.error,
+    start: run.mutate,
+  };
+}
