@@ -21,9 +21,10 @@ function defineText(
 export const SHEET_TEXT_STYLES = {
   title: defineText('heading', 30, 37),
   subtitle: defineText('body', 11, 16, 'onSurfaceVariant'),
-  wordmark: defineText('heading', 10, 14, 'onSurfaceVariant'),
+  wordmark: defineText('heading', 10, 16, 'onSurfaceVariant'),
   heading: defineText('heading', 13, 18),
-  quote: defineText('heading', 13, 19, 'primary'),
+  accentHeading: defineText('heading', 13, 18, 'primary'),
+  quote: defineText('body', 14, 20),
   value: defineText('heading', 15, 20),
   accentValue: defineText('heading', 15, 20, 'secondary'),
   body: defineText('body', 10, 15),
@@ -44,9 +45,9 @@ export const SHEET_COLORS = {
   blank: LIGHT_COLORS.surfaceVariant,
   removedText: LIGHT_COLORS.onSurfaceVariant,
   addedText: LIGHT_COLORS.secondary,
-  /** Darker than the app's pins, so that the number keeps a contrast of 4.5. */
-  marker: LIGHT_COLORS.secondary,
-  onMarker: LIGHT_COLORS.onSecondary,
+  marker: LIGHT_COLORS.photoLabel,
+  markerBorder: LIGHT_COLORS.pin,
+  onMarker: LIGHT_COLORS.onPhotoLabel,
 };
 
 export const SHEET_METRICS = {

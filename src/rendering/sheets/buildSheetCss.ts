@@ -60,7 +60,7 @@ export function buildSheetCss(paper: Paper, fonts: SheetFonts): string {
       text-decoration: none;
     }
     .unbreakable, .pane { break-inside: avoid; }
-    .row { display: table; table-layout: fixed; width: 100%; }
+    .row { display: table; table-layout: fixed; }
     .cell { display: table-cell; vertical-align: top; }
     .rule { border-top: ${ruleWidth}pt solid ${SHEET_COLORS.rule}; }
     .pane { position: relative; border-radius: ${paneRadius}pt; background: ${SHEET_COLORS.blank}; }
@@ -68,7 +68,7 @@ export function buildSheetCss(paper: Paper, fonts: SheetFonts): string {
     .marker {
       width: ${markerSize}pt;
       height: ${markerSize}pt;
-      border: ${markerBorderWidth}pt solid ${SHEET_COLORS.onMarker};
+      border: ${markerBorderWidth}pt solid ${SHEET_COLORS.markerBorder};
       border-radius: 50%;
       background: ${SHEET_COLORS.marker};
       color: ${SHEET_COLORS.onMarker};

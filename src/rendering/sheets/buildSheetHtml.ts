@@ -60,7 +60,12 @@ function buildNode(node: SheetNode, paneJpegs: PaneJpegs): string {
       const cells = node.columns.map((column, index) =>
         buildCell(column, index === 0 ? 0 : node.gap, paneJpegs)
       );
-      return `<div class="row">${cells.join('')}</div>`;
+      // A table keeps its columns' widths only when it has a width of its own.
+      const width = node.columns.reduce(
+        (total, column) => total + column.width + node.gap,
+        -node.gap
+      );
+      return `<div class="row" style="width:${width}pt">${cells.join('')}</div>`;
     }
     case 'stack': {
       // Gaps are top margins, because a trailing margin can spill onto a blank page.

@@ -1,71 +1,43 @@
-import { QUALITIES, type Attempt, type Rating } from '@domain/entities';
+import type { Attempt } from '@domain/entities';
 import { diffNotes, type DiffLine } from '@domain/noteDiff';
-import { getTextLength } from '@domain/text';
 import { i18n } from '@translations/i18n';
 
 import {
-  createOptionalText,
+  createEqualRow,
+  createRow,
   createStack,
   createText,
   createUnbreakableStack,
   RULE,
   type SheetNode,
+  type TextNode,
 } from './sheetNodes';
 
-export interface RatingLabel {
-  rating: Rating;
-  qualityName: string;
-  ratingName: string;
+export interface NoteSection {
+  heading: string;
+  paragraphs: TextNode[];
 }
 
-/** In graphemes. A longer remark reads better as body text than as a quote. */
-const MAX_QUOTE_LENGTH = 200;
+export const COLUMN_GAP = 22;
+const RULE_GAP = 12;
+const MARGIN_HEADING_WIDTH = 100;
+/** In characters. A longer remark reads better as body text than as a quote. */
+const MAX_QUOTE_LENGTH = 160;
+/** The text that one of two columns holds before it would leave a hole on the previous page. */
+const MAX_COLUMN_LINE_COUNT = 16;
+const COLUMN_LINE_LENGTH = 45;
 
-export function listRatingLabels({ qualityRatings }: Attempt): RatingLabel[] {
-  return QUALITIES.flatMap(quality => {
-    const rating = qualityRatings?.[quality];
-    return rating
-      ? {
-          rating,
-          qualityName: i18n.t(`common.qualities.${quality}.name`),
-          ratingName: i18n.t(`common.qualities.${quality}.${rating}`),
-        }
-      : [];
-  });
-}
-
-export function layoutRatings(remake: Attempt, ratedAttempt: Attempt | null): SheetNode | null {
-  const ratings = listRatingLabels(remake).map(({ rating, qualityName, ratingName }) =>
-    createStack(8, [
-      RULE,
-      createStack(0, [
-        createText('caption', qualityName),
-        createText(rating === 'same' ? 'value' : 'accentValue', ratingName),
-      ]),
-    ])
-  );
-  const heading = ratedAttempt
-    ? i18n.t('exportFiles.pages.ratedAgainst', { attemptNumber: ratedAttempt.attemptNumber })
-    : i18n.t('exportFiles.pages.ratedAgainstDeleted');
-  return ratings.length > 0
-    ? createUnbreakableStack(8, [createText('label', heading), ...ratings])
-    : null;
-}
-
-function layoutSection(heading: string, body: SheetNode | null): SheetNode | null {
-  return body && createStack(4, [createText('heading', heading), body]);
-}
-
-export function layoutNote(
+export function getNoteSection(
   remake: Attempt,
   field: 'pantryNote' | 'methodNote' | 'vsLastNote'
-): SheetNode | null {
-  const isQuote = field === 'vsLastNote' && getTextLength(remake[field]) <= MAX_QUOTE_LENGTH;
-  const body = createOptionalText(isQuote ? 'quote' : 'body', remake[field]);
-  return layoutSection(i18n.t(`common.notes.${field}`), body);
+): NoteSection | null {
+  const note = remake[field].trim();
+  const isQuote = field === 'vsLastNote' && note.length <= MAX_QUOTE_LENGTH;
+  const paragraphs = [createText(isQuote ? 'quote' : 'body', note)];
+  return note ? { heading: i18n.t(`common.notes.${field}`), paragraphs } : null;
 }
 
-function layoutDiffLine(line: DiffLine): SheetNode {
+function layoutDiffLine(line: DiffLine): TextNode {
   const segments = line.flatMap((segment, index): DiffLine => {
     const isReplacement = segment.change === 'added' && line[index - 1]?.change === 'removed';
     return isReplacement ? [{ text: ' ', change: 'same' }, segment] : [segment];
@@ -73,11 +45,48 @@ function layoutDiffLine(line: DiffLine): SheetNode {
   return { kind: 'text', variant: 'body', segments, align: 'left' };
 }
 
-export function layoutChanges(remake: Attempt, reference: Attempt): SheetNode | null {
-  const lines = [
+export function getChangesSection(remake: Attempt, reference: Attempt): NoteSection | null {
+  const paragraphs = [
     ...diffNotes(reference.pantryNote, remake.pantryNote),
     ...diffNotes(reference.methodNote, remake.methodNote),
-  ];
-  const body = lines.length > 0 ? createStack(0, lines.map(layoutDiffLine)) : null;
-  return layoutSection(i18n.t('exportFiles.pages.changes'), body);
+  ].map(layoutDiffLine);
+  return paragraphs.length > 0
+    ? { heading: i18n.t('exportFiles.pages.changes'), paragraphs }
+    : null;
+}
+
+/** An estimate that chooses between two layouts; either one prints any length in full. */
+export function fitsInColumn(sections: NoteSection[]): boolean {
+  const lineCount = sections
+    .flatMap(section => section.paragraphs)
+    .flatMap(({ segments }) =>
+      segments
+        .map(segment => segment.text)
+        .join('')
+        .split('\n')
+    )
+    .reduce((total, line) => total + 1 + Math.floor(line.length / COLUMN_LINE_LENGTH), 0);
+  return lineCount <= MAX_COLUMN_LINE_COUNT;
+}
+
+export function layoutColumnSection({ heading, paragraphs }: NoteSection): SheetNode {
+  return createStack(4, [createText('accentHeading', heading), createStack(0, paragraphs)]);
+}
+
+function layoutWideSection({ heading, paragraphs }: NoteSection, width: number): SheetNode {
+  const row = createRow(COLUMN_GAP, [
+    { width: MARGIN_HEADING_WIDTH, content: createText('accentHeading', heading) },
+    { width: width - MARGIN_HEADING_WIDTH - COLUMN_GAP, content: createStack(0, paragraphs) },
+  ]);
+  return createStack(RULE_GAP, [RULE, row]);
+}
+
+/** Short sections stand side by side. Long ones follow each other and may run over a page break. */
+export function layoutSections(candidates: (NoteSection | null)[], width: number): SheetNode[] {
+  const sections = candidates.filter(section => !!section);
+  if (sections.length === 0 || !sections.every(section => fitsInColumn([section]))) {
+    return sections.map(section => layoutWideSection(section, width));
+  }
+  const row = createEqualRow(width, COLUMN_GAP, sections.map(layoutColumnSection));
+  return [createUnbreakableStack(RULE_GAP, [RULE, row])];
 }

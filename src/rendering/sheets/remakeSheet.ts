@@ -3,9 +3,17 @@ import { formatAttemptLabel, formatDate, formatWeekday } from '@translations/dat
 import { i18n } from '@translations/i18n';
 
 import { layoutMasthead } from './masthead';
-import { layoutChanges, layoutNote, layoutRatings } from './noteSections';
+import {
+  COLUMN_GAP,
+  fitsInColumn,
+  getChangesSection,
+  getNoteSection,
+  layoutColumnSection,
+  layoutSections,
+} from './noteSections';
 import { getContentWidth, type Paper } from './paper';
 import { layoutPinLegend, layoutPinnedPane } from './pinSections';
+import { layoutRatings } from './ratingSections';
 import {
   createEqualRow,
   createRow,
@@ -13,16 +21,16 @@ import {
   createText,
   createUnbreakableStack,
   getColumnWidth,
-  RULE,
   type Sheet,
   type SheetNode,
 } from './sheetNodes';
 
 const SECTION_GAP = 14;
 const PANE_GAP = 6;
-const COLUMN_GAP = 22;
 const RATINGS_WIDTH = 80;
-const SINGLE_PANE_WIDTH = 300;
+const SINGLE_PANE_WIDTH = 330;
+/** Leaves room for a two-line title on US Letter. */
+const CENTERED_PANE_WIDTH = 400;
 
 function layoutCaptionedPane(
   pane: SheetNode,
@@ -53,14 +61,6 @@ function layoutPair(remake: Attempt, reference: Attempt, width: number): SheetNo
   ]);
 }
 
-/** Sections side by side under a rule, or null when all are empty. */
-function layoutSectionRow(sections: (SheetNode | null)[], width: number): SheetNode | null {
-  const filledSections = sections.filter(section => !!section);
-  return filledSections.length > 0
-    ? createUnbreakableStack(12, [RULE, createEqualRow(width, COLUMN_GAP, filledSections)])
-    : null;
-}
-
 function layoutComparedBody(
   remake: Attempt,
   reference: Attempt,
@@ -78,28 +78,50 @@ function layoutComparedBody(
   return [
     createUnbreakableStack(0, [photos]),
     layoutPinLegend(remake, width),
-    layoutSectionRow([layoutNote(remake, 'vsLastNote'), layoutChanges(remake, reference)], width),
-    layoutSectionRow([layoutNote(remake, 'pantryNote'), layoutNote(remake, 'methodNote')], width),
+    ...layoutSections(
+      [getNoteSection(remake, 'vsLastNote'), getChangesSection(remake, reference)],
+      width
+    ),
+    ...layoutSections(
+      [getNoteSection(remake, 'pantryNote'), getNoteSection(remake, 'methodNote')],
+      width
+    ),
   ];
 }
 
-/** Without a reference, the pantry stands beside one larger photo, as on a recipe page. */
+function layoutSinglePhoto(remake: Attempt, sideNodes: SheetNode[], width: number): SheetNode {
+  if (sideNodes.length === 0) {
+    const margin = { width: (width - CENTERED_PANE_WIDTH) / 2, content: null };
+    const pane = layoutPinnedPane(remake, CENTERED_PANE_WIDTH);
+    return createRow(0, [margin, { width: CENTERED_PANE_WIDTH, content: pane }, margin]);
+  }
+  return createRow(COLUMN_GAP, [
+    { width: SINGLE_PANE_WIDTH, content: layoutPinnedPane(remake, SINGLE_PANE_WIDTH) },
+    { width: width - SINGLE_PANE_WIDTH - COLUMN_GAP, content: createStack(SECTION_GAP, sideNodes) },
+  ]);
+}
+
+/** Without a reference, a short recipe stands beside one larger photo. */
 function layoutSingleBody(
   remake: Attempt,
   ratings: SheetNode | null,
   width: number
 ): (SheetNode | null)[] {
-  const sideSections = [layoutNote(remake, 'pantryNote'), ratings].filter(section => !!section);
-  const sideWidth = width - SINGLE_PANE_WIDTH - COLUMN_GAP;
-  const pane = layoutPinnedPane(remake, SINGLE_PANE_WIDTH);
-  const photo = createRow(COLUMN_GAP, [
-    { width: SINGLE_PANE_WIDTH, content: pane },
-    { width: sideWidth, content: createStack(SECTION_GAP, sideSections) },
-  ]);
+  const recipe = [
+    getNoteSection(remake, 'pantryNote'),
+    getNoteSection(remake, 'methodNote'),
+  ].filter(section => !!section);
+  const isRecipeBesidePhoto = !ratings && fitsInColumn(recipe);
+  const sideNodes = isRecipeBesidePhoto ? recipe.map(layoutColumnSection) : [ratings];
   return [
-    photo,
+    layoutSinglePhoto(
+      remake,
+      sideNodes.filter(node => !!node),
+      width
+    ),
     layoutPinLegend(remake, width),
-    layoutSectionRow([layoutNote(remake, 'methodNote'), layoutNote(remake, 'vsLastNote')], width),
+    ...layoutSections([getNoteSection(remake, 'vsLastNote')], width),
+    ...layoutSections(isRecipeBesidePhoto ? [] : recipe, width),
   ];
 }
 

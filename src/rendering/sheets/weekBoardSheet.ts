@@ -9,8 +9,8 @@ import { i18n } from '@translations/i18n';
 import { formatShortWeekday, formatWeekRange } from '@translations/weekLabels';
 
 import { layoutMasthead } from './masthead';
-import { listRatingLabels } from './noteSections';
 import { getContentWidth, type Paper } from './paper';
+import { listRatingLabels } from './ratingSections';
 import {
   createEqualRow,
   createOptionalText,
@@ -36,13 +36,11 @@ const COLUMN_GAP = 14;
 const PANE_GAP = 3;
 const DAY_COLUMN_WIDTH = 80;
 
-/** A quiet week gets larger photos, and up to four remakes fit on one page. */
-function getEntryPaneWidth(remakeCount: number): number {
-  if (remakeCount <= 2) {
-    return 112;
-  }
-  return remakeCount === 3 ? 92 : 72;
-}
+/** By the week's remake count, from one. A quiet week gets larger photos, and four fit on a page. */
+const ENTRY_PANE_WIDTHS = [207, 120, 96];
+const MIN_ENTRY_PANE_WIDTH = 70;
+/** With less room than this beside the photos, the text goes above them. */
+const MIN_TEXT_WIDTH = 150;
 
 function createPane(remake: PaneNode['remake'], crop: Crop, width: number): PaneNode {
   return { kind: 'pane', remake, crop, width, markers: [] };
@@ -83,23 +81,36 @@ function layoutEntryText({ dish, remake, reference }: Comparison): SheetNode {
   ]);
 }
 
-function layoutDay({ date, comparisons }: Day, paneWidth: number, width: number): SheetNode[] {
+function layoutEntry(comparison: Comparison, paneWidth: number, width: number): SheetNode {
+  const { remake, reference } = comparison;
+  const text = layoutEntryText(comparison);
+  const panes = [reference, remake].map(
+    attempt => attempt && createPane(attempt, remake.crop, paneWidth)
+  );
   const pairWidth = 2 * paneWidth + PANE_GAP;
-  const textWidth = width - DAY_COLUMN_WIDTH - pairWidth - 2 * COLUMN_GAP;
-  const dayName = createStack(0, [
-    createText('quote', formatWeekday(date)),
+  const textWidth = width - pairWidth - COLUMN_GAP;
+  if (textWidth < MIN_TEXT_WIDTH) {
+    const columns = panes.filter(pane => !!pane).map(content => ({ width: paneWidth, content }));
+    return createStack(ENTRY_GAP, [text, createRow(PANE_GAP, columns)]);
+  }
+  return createRow(COLUMN_GAP, [
+    { width: textWidth, content: text },
+    { width: pairWidth, content: createEqualRow(pairWidth, PANE_GAP, panes) },
+  ]);
+}
+
+function layoutDay({ date, comparisons }: Day, paneWidth: number, width: number): SheetNode[] {
+  const entryWidth = width - DAY_COLUMN_WIDTH - COLUMN_GAP;
+  const heading = createStack(0, [
+    createText('accentHeading', formatWeekday(date)),
     createText('caption', formatDate(date, 'long', date)),
   ]);
+  // A later entry of the day can start a page, so it names the day too.
+  const reminder = createText('caption', formatWeekday(date));
   return comparisons.map((comparison, index) => {
-    const { remake, reference } = comparison;
-    const pair = createEqualRow(pairWidth, PANE_GAP, [
-      reference && createPane(reference, remake.crop, paneWidth),
-      createPane(remake, remake.crop, paneWidth),
-    ]);
     const row = createRow(COLUMN_GAP, [
-      { width: DAY_COLUMN_WIDTH, content: index === 0 ? dayName : null },
-      { width: textWidth, content: layoutEntryText(comparison) },
-      { width: pairWidth, content: pair },
+      { width: DAY_COLUMN_WIDTH, content: index === 0 ? heading : reminder },
+      { width: entryWidth, content: layoutEntry(comparison, paneWidth, entryWidth) },
     ]);
     return createUnbreakableStack(ENTRY_GAP, [index === 0 ? RULE : null, row]);
   });
@@ -124,7 +135,7 @@ export function layoutWeekBoardSheet(
     i18n.t('exportFiles.pages.remakeCount', { count: comparisons.length }),
     i18n.t('exportFiles.pages.dishCount', { count: dishCount }),
   ];
-  const paneWidth = getEntryPaneWidth(comparisons.length);
+  const paneWidth = ENTRY_PANE_WIDTHS[comparisons.length - 1] ?? MIN_ENTRY_PANE_WIDTH;
   const root = createStack(14, [
     layoutMasthead({ sheetName, title, subtitleParts }, width),
     layoutBoard(days, width),

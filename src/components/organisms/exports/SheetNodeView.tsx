@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
     height: SHEET_METRICS.markerSize,
     borderRadius: SHEET_METRICS.markerSize / 2,
     borderWidth: SHEET_METRICS.markerBorderWidth,
-    borderColor: SHEET_COLORS.onMarker,
+    borderColor: SHEET_COLORS.markerBorder,
     backgroundColor: SHEET_COLORS.marker,
   },
   markerNumber: {
