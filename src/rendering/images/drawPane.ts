@@ -25,24 +25,22 @@ export interface Pane extends Point {
 
 const CATMULL_ROM = { B: 0, C: 0.5 };
 
+/** Scales the canvas instead of calling `drawImageRect`, whose strict bounds turn mipmaps off. */
 function drawResampledImage(drawing: Drawing, image: SkImage, destination: Rectangle): void {
-  const source = { x: 0, y: 0, width: image.width(), height: image.height() };
-  const paint = createPaint(drawing, 'onSurface');
-  const isEnlarged = Math.floor(destination.width * drawing.pixelsPerUnit) > source.width;
   const { canvas } = drawing;
+  const paint = createPaint(drawing, 'onSurface');
+  const isEnlarged = Math.floor(destination.width * drawing.pixelsPerUnit) > image.width();
+
+  canvas.save();
+  canvas.translate(destination.x, destination.y);
+  canvas.scale(destination.width / image.width(), destination.height / image.height());
   // A cubic filter keeps an enlargement sharp, but it aliases a reduction, which needs mipmaps.
   if (isEnlarged) {
-    canvas.drawImageRectCubic(image, source, destination, CATMULL_ROM.B, CATMULL_ROM.C, paint);
+    canvas.drawImageCubic(image, 0, 0, CATMULL_ROM.B, CATMULL_ROM.C, paint);
   } else {
-    canvas.drawImageRectOptions(
-      image,
-      source,
-      destination,
-      FilterMode.Linear,
-      MipmapMode.Nearest,
-      paint
-    );
+    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Nearest, paint);
   }
+  canvas.restore();
 }
 
 /** Decodes the photo and releases it again, so that a drawing holds one decoded photo at a time. */
