@@ -68,5 +68,11 @@ module.exports = {
       globalSetup: '<rootDir>/tests/support/jest/servePreview.ts',
       setupFilesAfterEnv: ['<rootDir>/tests/support/jest/setUpE2e.ts'],
     },
+    {
+      ...nodeOptions,
+      displayName: 'release',
+      testMatch: ['<rootDir>/tests/release/*.test.ts'],
+      setupFilesAfterEnv: ['<rootDir>/tests/support/jest/setUpNode.ts'],
+    },
   ],
 };

@@ -1,18 +1,9 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-
 import { createDevServerClient } from '../../dev/devServerClient';
 import { spawnDevServer } from '../../dev/spawnDevServer';
 import { registerCleanup } from './cleanups';
+import { createTemporaryDirectory } from './createTemporaryDirectory';
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
-
-export async function createTemporaryDirectory() {
-  const directory = await mkdtemp(path.join(tmpdir(), 'twinplate-test-'));
-  registerCleanup(() => rm(directory, { recursive: true, force: true }));
-  return directory;
-}
 
 /** To restart a server, stop it and pass its `port` and `dataDirectory`. */
 export async function startTestServer(options: { port?: number; dataDirectory?: string } = {}) {

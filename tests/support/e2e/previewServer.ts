@@ -1,12 +1,11 @@
-import { execFile } from 'node:child_process';
 import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
-import { promisify } from 'node:util';
 
 import { REPOSITORY_DIRECTORY } from '../repositoryPaths';
+import { runExpo } from '../runExpo';
 
 const EXPORT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'dev/dist');
 
@@ -38,9 +37,6 @@ async function serveDirectory(directory: string) {
 /** Exports the dev entry and serves it, unless `PREVIEW_URL` names a running preview. */
 export async function ensurePreviewIsServed() {
   if (process.env.PREVIEW_URL) return;
-  await promisify(execFile)('npx', ['expo', 'export', 'dev', '--platform', 'web', '--no-minify'], {
-    cwd: REPOSITORY_DIRECTORY,
-    env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-  });
+  await runExpo(['export', 'dev', '--platform', 'web', '--no-minify']);
   process.env.PREVIEW_URL = await serveDirectory(EXPORT_DIRECTORY);
 }
