@@ -5,6 +5,7 @@ import { createAppServices, type AppServices } from '@services/appServices';
 import { setTrackingConsent } from '@services/trackingConsentService';
 
 import { createDevServerClient, type DevServerClient } from './devServerClient';
+import { addSamplePosts } from './sample-kitchen/addSamplePosts';
 import { fillSampleKitchen } from './sample-kitchen/fillSampleKitchen';
 import { createFakeBilling, type FakeBilling } from './stand-ins/createFakeBilling';
 import { applySwitches } from './switches/applySwitches';
@@ -59,6 +60,11 @@ export async function createDevTools(
     async openSampleKitchen(email = SAMPLE_EMAIL) {
       if (services.session.store.getState().kitchen?.email !== email) await signIn(email);
       await fillSampleKitchen(services);
+      // Only for the default address, so that an end-to-end test starts with an empty Plaza.
+      const { kitchen } = services.session.store.getState();
+      if (kitchen && email === SAMPLE_EMAIL) {
+        addSamplePosts(kitchen).catch(adapters.crashReporter.captureError);
+      }
     },
     async declineTracking() {
       const { kitchen } = services.session.store.getState();

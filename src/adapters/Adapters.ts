@@ -41,6 +41,7 @@ export interface Adapters {
   photoLibrary: PhotoLibrary;
   Viewfinder: Viewfinder;
 
+  /** Resolves to the same object on every call. */
   loadGraphics(): Promise<Graphics>;
   printer: Printer;
   shareSheet: ShareSheet;

@@ -4,7 +4,7 @@ import type { Graphics } from '../output';
 import { loadFontFile } from './fontFiles';
 import { createFontProvider, FONT_NAMES, SKIA_FONT_FAMILIES } from './fontProvider';
 
-let graphics: Graphics | undefined;
+let graphics: Promise<Graphics> | undefined;
 
 async function createGraphics(): Promise<Graphics> {
   const fonts = await Promise.all(
@@ -16,7 +16,11 @@ async function createGraphics(): Promise<Graphics> {
   return { skia: Skia, fontProvider: createFontProvider(Skia, fonts), fallbackFontFamilies: [] };
 }
 
-export async function loadGraphics(): Promise<Graphics> {
-  graphics ??= await createGraphics();
+export function loadGraphics(): Promise<Graphics> {
+  graphics ??= createGraphics().catch((error: unknown) => {
+    // A full disk can prevent the fonts' copy to the cache, so the next call tries again.
+    graphics = undefined;
+    throw error;
+  });
   return graphics;
 }
