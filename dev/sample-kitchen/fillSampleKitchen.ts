@@ -1,7 +1,9 @@
 import { Asset } from 'expo-asset';
 
 import { addCalendarDays, toCalendarDate } from '@domain/calendarDates';
+import type { Photo } from '@domain/entities';
 import type { AppServices } from '@services/appServices';
+import { createChangeEmitter } from '@services/changeEmitter';
 import type { Kitchen } from '@services/Kitchen';
 import { loadDishPage } from '@services/log/dishListService';
 import { createDish, setDishReference, updateDish } from '@services/log/dishService';
@@ -15,19 +17,35 @@ import { shakshuka } from './dishes/shakshuka';
 import { sourdough } from './dishes/sourdough';
 import type { SampleDish, SampleRemake } from './SampleDish';
 
+type ImportedRemake = SampleRemake & { photo: Photo };
+
+interface ImportedDish {
+  name: string;
+  remakes: ImportedRemake[];
+}
+
+const SAMPLE_DISHES = [pancakes, shakshuka, charredLeeks, sourdough, margherita];
+
+async function importDishPhotos(kitchen: Kitchen, dish: SampleDish): Promise<ImportedDish> {
+  const imports = dish.remakes.map(async sample => {
+    const asset = await Asset.fromModule(sample.photoAsset).downloadAsync();
+    return { ...sample, photo: await importPhoto(kitchen, asset.localUri ?? asset.uri) };
+  });
+  return { name: dish.name, remakes: await Promise.all(imports) };
+}
+
 async function addRemake(
   kitchen: Kitchen,
-  sample: SampleRemake,
+  sample: ImportedRemake,
   { dishId, referenceRemakeId }: { dishId: string; referenceRemakeId: string | null }
 ): Promise<string> {
-  const { pantryNote, methodNote, vsLastNote, ratings } = sample;
-  const asset = await Asset.fromModule(sample.photoAsset).downloadAsync();
+  const { photo, pantryNote, methodNote, vsLastNote, ratings } = sample;
   const today = toCalendarDate(kitchen.adapters.getCurrentTime());
   const { id, createdAt } = await createRemake(kitchen, {
     dishId,
     referenceRemakeId,
     cookedOn: addCalendarDays(today, -sample.daysAgo),
-    photo: await importPhoto(kitchen, asset.localUri ?? asset.uri),
+    photo,
     pantryNote,
     methodNote,
     vsLastNote,
@@ -46,7 +64,7 @@ async function addRemake(
   return id;
 }
 
-async function addDish(kitchen: Kitchen, { name, remakes }: SampleDish): Promise<void> {
+async function addDish(kitchen: Kitchen, { name, remakes }: ImportedDish): Promise<void> {
   const { id: dishId } = await createDish(kitchen, { name, coverPhoto: null });
   let referenceRemakeId: string | null = null;
   for (const sample of remakes) {
@@ -62,10 +80,14 @@ export async function fillSampleKitchen(services: AppServices): Promise<void> {
   const { kitchen } = services.session.store.getState();
   if (!kitchen) throw new Error('fillSampleKitchen requires a signed-in kitchen');
 
+  // Another phone may have filled this kitchen already.
+  await kitchen.sync.synchronize();
   const dishes = await loadDishPage(kitchen, { searchText: '', sortOrder: 'name' }, 0);
   if (dishes.length > 0) return;
 
-  for (const dish of [pancakes, shakshuka, charredLeeks, sourdough, margherita]) {
-    await addDish(kitchen, dish);
-  }
+  const imports = SAMPLE_DISHES.map(dish => importDishPhotos(kitchen, dish));
+  // The screens and sync hear of one change at the end, instead of one for each write.
+  const mutedKitchen = { ...kitchen, changes: createChangeEmitter() };
+  for (const dish of await Promise.all(imports)) await addDish(mutedKitchen, dish);
+  kitchen.changes.emit({ topic: 'log', origin: 'local' });
 }

@@ -46,9 +46,9 @@ export function useRemakeFormState(
 export function usePreviousFormAttempt(
   { dish, remake }: RemakeFormState,
   cookedOn: CalendarDate
-): Attempt | null {
+): UseQueryResult<Attempt | null> {
   const remakeKey = remake ?? getUnsavedRemakeCursor(cookedOn);
-  return usePreviousAttempt({ ...remakeKey, dishId: dish.id }).data ?? null;
+  return usePreviousAttempt({ ...remakeKey, dishId: dish.id });
 }
 
 /** Resolves to the remake's id. */

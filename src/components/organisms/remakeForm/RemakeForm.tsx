@@ -39,6 +39,7 @@ export function RemakeForm({ state, onSaved }: RemakeFormProps): ReactElement {
   const save = useSaveRemakeForm(state);
   const [capturedOn, setCapturedOn] = useState<CalendarDate | null>(null);
   const [isAskingAboutPins, setIsAskingAboutPins] = useState(false);
+  const attemptNumber = remake?.attemptNumber ?? (previous.data?.attemptNumber ?? 0) + 1;
   const pinCount = remake?.pins.length ?? 0;
   const isSaving = save.isPending || save.isSuccess;
 
@@ -74,10 +75,11 @@ export function RemakeForm({ state, onSaved }: RemakeFormProps): ReactElement {
       <ScreenHeader
         exit='close'
         title={t(remake ? 'remakeForm.editTitle' : 'remakeForm.newTitle')}
-        subtitle={t('remakeForm.subtitle', {
-          name: dish.name,
-          attemptNumber: remake?.attemptNumber ?? (previous?.attemptNumber ?? 0) + 1,
-        })}
+        subtitle={
+          previous.isSuccess
+            ? t('remakeForm.subtitle', { name: dish.name, attemptNumber })
+            : dish.name
+        }
       />
       <FormLayout
         footer={
@@ -100,7 +102,7 @@ export function RemakeForm({ state, onSaved }: RemakeFormProps): ReactElement {
           state={state}
           photoImport={photoImport}
           capturedOn={capturedOn}
-          previousRemakeId={previous?.id ?? null}
+          previousRemakeId={previous.data?.id ?? null}
         />
       </FormLayout>
       {isAskingAboutPins && (
