@@ -1,7 +1,5 @@
 export const account = {
   coinBalance: 'Coin pot',
-  coinCount_one: '{{count}} coin',
-  coinCount_other: '{{count}} coins',
   snapshots: 'Plaza locker',
   snapshotCount_one: '{{count}} post',
   snapshotCount_other: '{{count}} posts',
@@ -12,12 +10,10 @@ export const account = {
     range: '{{start}} – {{end}}',
     /** A date-fns pattern. */
     weekdayPattern: 'EEE',
-    summary_zero: '{{range}} · No remakes',
     summary_one: '{{range}} · {{count}} remake',
     summary_other: '{{range}} · {{count}} remakes',
     previous: 'Previous week',
     next: 'Next week',
-    backToCurrent: 'Back to this week',
     emptyCurrent: 'What you cook this week lands here, day by day.',
     emptyEarlier: 'Nothing was logged that week.',
     day_zero: '{{date}}, no remakes',
