@@ -19,6 +19,12 @@ export function isProofRejected(error: unknown): boolean {
   return error instanceof ApiError && error.status === 401;
 }
 
+/** Returns when the address can get another mail, or null when `error` is not the mail limit. */
+export function getMailRetryTime(error: unknown): Date | null {
+  const isMailLimit = error instanceof ApiError && error.code === 'mail_limit_reached';
+  return isMailLimit && error.body?.retryAt ? new Date(error.body.retryAt) : null;
+}
+
 export function useSendSignInMail(): UseMutationResult<void, Error, string> {
   const { adapters, signInLinks } = useServices();
   return useMutation({

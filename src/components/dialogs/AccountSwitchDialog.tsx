@@ -1,18 +1,36 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PillButton } from '@components/atomic/PillButton';
 import { useKitchen } from '@hooks/useKitchen';
-import { useSignInLink, useSwitchAccount } from '@hooks/useSignIn';
+import { isProofRejected, useSignInLink, useSwitchAccount } from '@hooks/useSignIn';
+import { getErrorMessage } from '@translations/errorMessages';
 
+import { AppDialog } from './AppDialog';
 import { ConfirmDialog } from './ConfirmDialog';
 
-/** Asks before a sign-in link for another account replaces the current session. */
+/** Answers a sign-in link that is opened while signed in: asks before switching, or says why it failed. */
 export function AccountSwitchDialog(): ReactElement | null {
   const { t } = useTranslation();
   const kitchen = useKitchen();
   const { link, actions } = useSignInLink();
   const switchAccount = useSwitchAccount();
+  const dismissLink = () => actions.dismiss();
 
+  if (link.status === 'failed') {
+    return (
+      <AppDialog
+        title={t('signIn.linkFailedTitle')}
+        message={
+          isProofRejected(link.error)
+            ? t('signIn.linkExpiredWhileSignedIn')
+            : getErrorMessage(link.error)
+        }
+        onDismiss={dismissLink}
+        actions={<PillButton variant='tonal' label={t('common.close')} onPress={dismissLink} />}
+      />
+    );
+  }
   if (link.status !== 'otherAccount') {
     return null;
   }
@@ -21,12 +39,12 @@ export function AccountSwitchDialog(): ReactElement | null {
       title={t('signIn.switchTitle')}
       message={t('signIn.switchMessage', {
         newEmail: link.credentials.email,
-        currentEmail: kitchen.email,
+        currentEmail: kitchen.email ?? t('signIn.appleAccount'),
       })}
       confirmLabel={t('signIn.switchConfirm')}
       cancelLabel={t('signIn.switchCancel')}
       onConfirm={() => switchAccount.mutate()}
-      onCancel={() => actions.dismiss()}
+      onCancel={dismissLink}
     />
   );
 }

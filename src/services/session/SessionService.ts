@@ -1,11 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Adapters } from '@adapters/Adapters';
+import type { Unsubscribe } from '@adapters/network';
 import { createApiClient, unwrapResponse } from '@api/ApiClient';
 import { createJobQueue } from '@domain/jobQueue';
 
 import type { Kitchen } from '../Kitchen';
 import { closeKitchen, deleteKitchenData, openKitchen } from '../openKitchen';
+import { applyTrackingConsent, watchTrackingConsent } from '../trackingConsentService';
 import { requestCredentials, revokeCredentials, type Credentials } from './credentialRequests';
 
 export type SignOutReason = 'requested' | 'sessionExpired' | 'accountDeleted';
@@ -33,6 +35,7 @@ export function createSessionService(adapters: Adapters): SessionService {
   const store = createStore<SessionState>(() => ({ status: 'loading', kitchen: null }));
   // Transitions run one at a time, so that one kitchen closes before the next opens.
   const enqueueTransition = createJobQueue();
+  let stopWatchingConsent: Unsubscribe | undefined;
 
   async function openSession({ sessionToken, kitchenId, email }: Credentials): Promise<void> {
     const api = createApiClient(adapters, {
@@ -43,8 +46,16 @@ export function createSessionService(adapters: Adapters): SessionService {
       },
     });
     const kitchen = await openKitchen({ id: kitchenId, email, sessionToken, adapters, api });
+    await applyTrackingConsent(kitchen).catch(adapters.crashReporter.captureError);
     store.setState({ status: 'signedIn', kitchen }, true);
+    stopWatchingConsent = watchTrackingConsent(kitchen);
     kitchen.sync.start();
+  }
+
+  async function closeSession(kitchen: Kitchen, reason: SignOutReason | null): Promise<void> {
+    store.setState({ status: 'signedOut', kitchen: null, reason }, true);
+    stopWatchingConsent?.();
+    await closeKitchen(kitchen);
   }
 
   /** Does nothing when `sessionToken` is no longer current, as with a late 401. */
@@ -54,13 +65,16 @@ export function createSessionService(adapters: Adapters): SessionService {
       if (kitchen?.sessionToken !== sessionToken) {
         return;
       }
-      store.setState({ status: 'signedOut', kitchen: null, reason }, true);
-      await closeKitchen(kitchen);
       if (reason === 'accountDeleted') {
+        await closeSession(kitchen, reason);
         await deleteKitchenData(adapters, kitchen.id);
+        // Last, so that an interrupted deletion meets the 401 again at the next launch.
+        await adapters.secureStore.delete(CREDENTIALS_KEY);
+      } else {
+        // First, so that the session has ended for good when the sign-in screen appears.
+        await adapters.secureStore.delete(CREDENTIALS_KEY);
+        await closeSession(kitchen, reason);
       }
-      // Last, so that an interrupted deletion meets the 401 again at the next launch.
-      await adapters.secureStore.delete(CREDENTIALS_KEY);
     });
   }
 
@@ -69,8 +83,7 @@ export function createSessionService(adapters: Adapters): SessionService {
       await adapters.secureStore.set(CREDENTIALS_KEY, JSON.stringify(credentials));
       const { kitchen: previous } = store.getState();
       if (previous) {
-        store.setState({ status: 'signedOut', kitchen: null, reason: null }, true);
-        await closeKitchen(previous);
+        await closeSession(previous, null);
         void revokeCredentials(adapters, previous);
       }
       await openSession(credentials);

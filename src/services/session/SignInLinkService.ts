@@ -4,7 +4,7 @@ import type { Adapters } from '@adapters/Adapters';
 import type { Unsubscribe } from '@adapters/network';
 
 import { requestCredentials, revokeCredentials, type Credentials } from './credentialRequests';
-import type { SessionService } from './SessionService';
+import type { SessionService, SessionState } from './SessionService';
 
 export type SignInLinkState =
   | { status: 'idle' | 'verifying' }
@@ -39,42 +39,66 @@ export function createSignInLinkService(
       await session.signIn(credentials);
       store.setState({ status: 'idle' }, true);
     } catch (error) {
-      // Android delivers a used launch URL again when it restores the app; that is no failure.
-      const isSignedIn = session.store.getState().status === 'signedIn';
-      store.setState(isSignedIn ? { status: 'idle' } : { status: 'failed', error, token }, true);
+      store.setState({ status: 'failed', error, token }, true);
     }
   }
 
-  function handleUrl(url: string | null): void {
-    const token = url && new URL(url).searchParams.get('token');
-    if (token && store.getState().status !== 'verifying') {
-      void redeemToken(token);
+  async function switchAccount(): Promise<void> {
+    const state = store.getState();
+    if (state.status === 'otherAccount') {
+      store.setState({ status: 'idle' }, true);
+      await session.signIn(state.credentials);
     }
+  }
+
+  function dismiss(): void {
+    const state = store.getState();
+    if (state.status === 'otherAccount') {
+      void revokeCredentials(adapters, state.credentials);
+    }
+    store.setState({ status: 'idle' }, true);
+  }
+
+  async function handleUrl(url: string | null): Promise<void> {
+    const token = new URLSearchParams(url?.split('?')[1]).get('token');
+    if (token && store.getState().status !== 'verifying') {
+      dismiss();
+      await redeemToken(token);
+    }
+  }
+
+  function dismissFailureIfSignedIn(): void {
+    if (store.getState().status === 'failed' && session.store.getState().kitchen) {
+      dismiss();
+    }
+  }
+
+  function handleSessionChange({ status }: SessionState): void {
+    dismissFailureIfSignedIn();
+    // The session that the question protected has ended.
+    if (status === 'signedOut') {
+      switchAccount().catch(adapters.crashReporter.captureError);
+    }
+  }
+
+  async function handleLaunchUrl(): Promise<void> {
+    await handleUrl(await adapters.links.getInitialUrl());
+    // Android delivers a used launch URL again when it restores the app; that is no failure.
+    dismissFailureIfSignedIn();
   }
 
   return {
     store,
     redeemToken,
-
+    switchAccount,
+    dismiss,
     listen() {
-      adapters.links.getInitialUrl().then(handleUrl).catch(adapters.crashReporter.captureError);
-      return adapters.links.subscribe(handleUrl);
-    },
-
-    async switchAccount() {
-      const state = store.getState();
-      if (state.status === 'otherAccount') {
-        store.setState({ status: 'idle' }, true);
-        await session.signIn(state.credentials);
-      }
-    },
-
-    dismiss() {
-      const state = store.getState();
-      if (state.status === 'otherAccount') {
-        void revokeCredentials(adapters, state.credentials);
-      }
-      store.setState({ status: 'idle' }, true);
+      handleLaunchUrl().catch(adapters.crashReporter.captureError);
+      const subscriptions = [
+        adapters.links.subscribe(url => void handleUrl(url)),
+        session.store.subscribe(handleSessionChange),
+      ];
+      return () => subscriptions.forEach(unsubscribe => unsubscribe());
     },
   };
 }

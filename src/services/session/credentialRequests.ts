@@ -6,7 +6,8 @@ import { createApiClient, unwrapResponse, type ApiSchemas } from '@api/ApiClient
 export interface Credentials {
   sessionToken: string;
   kitchenId: string;
-  email: string;
+  /** Null for an Apple account without a verified address. */
+  email: string | null;
 }
 
 export type SignInProof = { token: string } | { email: string; verificationCode: string };

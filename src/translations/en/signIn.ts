@@ -20,10 +20,18 @@ export const signIn = {
   resend: 'Send it again',
   resendCountdown: 'Send it again in {{seconds}} s',
   resent: 'We sent a new link.',
+  mailLimitReached:
+    'We’ve sent five emails in the last hour. Use the newest one, or ask again at {{retryTime}}.',
+  /** A date-fns pattern. */
+  retryTimePattern: 'HH:mm',
+  enterCode: 'Enter code',
   verifying: 'Signing you in…',
   linkExpired: 'That link has expired or was already used. Ask for a new one.',
   sessionExpired: 'Please sign in again. Everything you logged is still on this phone.',
   accountDeleted: 'Your account and everything in it has been deleted.',
+  linkFailedTitle: 'That link didn’t work',
+  linkExpiredWhileSignedIn: 'It has expired or was already used. You are still signed in.',
+  appleAccount: 'your Apple account',
   switchTitle: 'Switch account?',
   switchMessage:
     'This link signs in {{newEmail}}. You are signed in as {{currentEmail}}, and that kitchen stays on this phone for when you come back.',

@@ -7,7 +7,6 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { AppText } from '@components/atomic/AppText';
 import { PillButton } from '@components/atomic/PillButton';
-import { ErrorNotice } from '@components/molecules/ErrorNotice';
 import { FormTextField } from '@components/molecules/FormTextField';
 import { useAdapters } from '@hooks/useServices';
 import { useSendSignInMail, useSignInWithApple } from '@hooks/useSignIn';
@@ -17,6 +16,7 @@ import { BUTTON_HEIGHT, COMPACT_TEXT_SCALE, SPACING } from '@styles/metrics';
 import { useAppTheme } from '@styles/theme';
 
 import { LegalAgreement } from './LegalAgreement';
+import { MailErrorNotice } from './MailErrorNotice';
 import { SignInArtwork } from './SignInArtwork';
 import { SignInNotice } from './SignInNotice';
 
@@ -40,6 +40,13 @@ export function EmailForm({ initialEmail, onMailSent }: EmailFormProps): ReactEl
       sendMail.mutate(email, { onSuccess: () => onMailSent(email) })
     )();
 
+  function startAppleSignIn(): void {
+    if (!signInWithApple.isPending) {
+      sendMail.reset();
+      signInWithApple.mutate();
+    }
+  }
+
   return (
     <KeyboardAwareScrollView
       bottomOffset={BUTTON_HEIGHT + SPACING.xxl}
@@ -56,7 +63,11 @@ export function EmailForm({ initialEmail, onMailSent }: EmailFormProps): ReactEl
         </AppText>
       </View>
       {sendMail.isError ? (
-        <ErrorNotice error={sendMail.error} onRetry={submitForm} />
+        <MailErrorNotice
+          error={sendMail.error}
+          onRetry={submitForm}
+          onEnterCode={() => onMailSent(sendMail.variables)}
+        />
       ) : (
         <SignInNotice />
       )}
@@ -77,7 +88,7 @@ export function EmailForm({ initialEmail, onMailSent }: EmailFormProps): ReactEl
         isLoading={sendMail.isPending}
         onPress={submitForm}
       />
-      {appleSignIn && <appleSignIn.Button isDark={dark} onPress={() => signInWithApple.mutate()} />}
+      {appleSignIn && <appleSignIn.Button isDark={dark} onPress={startAppleSignIn} />}
       <LegalAgreement />
     </KeyboardAwareScrollView>
   );

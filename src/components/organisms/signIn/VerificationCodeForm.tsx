@@ -20,6 +20,7 @@ import { layout } from '@styles/layout';
 import { SPACING } from '@styles/metrics';
 import { useAppTheme } from '@styles/theme';
 
+import { MailErrorNotice } from './MailErrorNotice';
 import { SignInNotice } from './SignInNotice';
 
 const RESEND_DELAY_SECONDS = 30;
@@ -55,17 +56,24 @@ export function VerificationCodeForm({
     });
   }
 
-  const error = signIn.error ?? sendMail.error;
   return (
     <>
       <ScreenHeader onExit={onChangeEmail} />
       <FormLayout
         footer={
-          <PillButton
-            label={t('signIn.submitCode')}
-            isLoading={signIn.isPending}
-            onPress={submitForm}
-          />
+          <>
+            {signIn.isError && (
+              <ErrorNotice
+                error={signIn.error}
+                message={isProofRejected(signIn.error) ? t('signIn.codeRejected') : undefined}
+              />
+            )}
+            <PillButton
+              label={t('signIn.submitCode')}
+              isLoading={signIn.isPending}
+              onPress={submitForm}
+            />
+          </>
         }
       >
         <View style={styles.hero}>
@@ -86,11 +94,8 @@ export function VerificationCodeForm({
             onPress={resendMail}
           />
         </View>
-        {error ? (
-          <ErrorNotice
-            error={error}
-            message={isProofRejected(error) ? t('signIn.codeRejected') : undefined}
-          />
+        {sendMail.isError ? (
+          <MailErrorNotice error={sendMail.error} onRetry={resendMail} />
         ) : (
           <SignInNotice />
         )}
