@@ -38,7 +38,7 @@ export function AccountSwitchDialog(): ReactElement | null {
     <ConfirmDialog
       title={t('signIn.switchTitle')}
       message={t('signIn.switchMessage', {
-        newEmail: link.credentials.email,
+        newEmail: link.credentials.email ?? t('signIn.appleAccount'),
         currentEmail: kitchen.email ?? t('signIn.appleAccount'),
       })}
       confirmLabel={t('signIn.switchConfirm')}

@@ -31,7 +31,7 @@ export function WeekDayCell({ day, today, onPress }: WeekDayCellProps): ReactEle
   const label = t('account.week.day', {
     count: day.entries.length,
     date: formatDate(day.date, 'medium', today),
-    dishName: latest?.dish.name,
+    dishName: latest?.dish.name ?? '',
   });
   const weekday = (
     <AppText
