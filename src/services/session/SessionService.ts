@@ -45,7 +45,13 @@ export function createSessionService(adapters: Adapters): SessionService {
         endSession(sessionToken, reason).catch(adapters.crashReporter.captureError);
       },
     });
-    const kitchen = await openKitchen({ id: kitchenId, email, sessionToken, adapters, api });
+    const kitchen = await openKitchen({
+      id: kitchenId,
+      email: email ?? '',
+      sessionToken,
+      adapters,
+      api,
+    });
     await applyTrackingConsent(kitchen).catch(adapters.crashReporter.captureError);
     store.setState({ status: 'signedIn', kitchen }, true);
     stopWatchingConsent = watchTrackingConsent(kitchen);
