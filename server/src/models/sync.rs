@@ -1,0 +1,39 @@
+use diesel::{deserialize::FromSqlRow, expression::AsExpression, sql_types::Text};
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+
+use super::{
+    columns::string_column,
+    dish::Dish,
+    ids::{DishId, RemakeId},
+    remake::Remake,
+};
+
+/// A position in one kitchen's sequence of changes.
+pub type Revision = i64;
+
+#[derive(Clone, Copy, Debug, Serialize, Deserialize, AsExpression, FromSqlRow)]
+#[diesel(sql_type = Text)]
+#[serde(rename_all = "camelCase")]
+pub enum RecordKind {
+    Dish,
+    Remake,
+}
+
+string_column!(RecordKind);
+
+#[derive(Default, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct SyncPage {
+    /// The changed dishes, and the dishes of `remakes`.
+    pub dishes: Vec<Dish>,
+    pub remakes: Vec<Remake>,
+    pub deleted_dish_ids: Vec<DishId>,
+    pub deleted_remake_ids: Vec<RemakeId>,
+    /// The `since` of the next request.
+    #[schema(value_type = i64)]
+    pub revision: Revision,
+    /// Changes when the server is restored from a backup.
+    pub sync_epoch: String,
+    pub has_more: bool,
+}

@@ -1,0 +1,3 @@
+//! Tests of the HTTP API, each against its own server on a loopback port.
+
+mod openapi;
