@@ -45,6 +45,23 @@ function listCandidates({ anchor, size }: PinLabelRequest, pane: Size, metrics: 
   ] as const;
 }
 
+/** Returns the origin of a label that follows a moving dot: flipped, where it would leave the pane. */
+export function followAnchor(
+  anchor: Point,
+  relativeLabel: Rectangle,
+  pane: Size,
+  metrics: PinMetrics
+): Point {
+  'worklet';
+  const distance = metrics.dotRadius + metrics.gap;
+  const y = clamp(anchor.y + relativeLabel.y, 0, pane.height - relativeLabel.height);
+  const x = anchor.x + relativeLabel.x;
+  if (x + relativeLabel.width > pane.width) {
+    return { x: anchor.x - distance - relativeLabel.width, y };
+  }
+  return { x: x < 0 ? anchor.x + distance : x, y };
+}
+
 /** Positions one label per request inside `pane`. Earlier requests have priority. */
 export function layoutPinLabels(
   requests: PinLabelRequest[],

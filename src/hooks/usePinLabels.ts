@@ -5,8 +5,13 @@ import { loadRecentCustomLabels } from '@services/log/pinService';
 
 import { useKitchen } from './useKitchen';
 
-/** The labels to offer: the cook's recent custom ones, then the presets. */
-export function usePinLabels(): string[] {
+export interface PinLabels {
+  presets: readonly string[];
+  /** The cook's custom labels, newest first. */
+  recent: string[];
+}
+
+export function usePinLabels(): PinLabels {
   const { t } = useTranslation();
   const kitchen = useKitchen();
   const presets = t('pins.presets', { returnObjects: true });
@@ -14,5 +19,5 @@ export function usePinLabels(): string[] {
     queryKey: ['log', 'recentPinLabels'],
     queryFn: () => loadRecentCustomLabels(kitchen, presets),
   });
-  return [...(recent.data ?? []), ...presets];
+  return { presets, recent: recent.data ?? [] };
 }

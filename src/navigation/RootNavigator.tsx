@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AccountSwitchDialog } from '@components/dialogs/AccountSwitchDialog';
 import { SyncConflictDialog } from '@components/dialogs/SyncConflictDialog';
+import { TrackingConsentPrompt } from '@components/dialogs/TrackingConsentPrompt';
 import { CoinRecovery } from '@components/organisms/coins/CoinRecovery';
 import { CrashFallback } from '@components/templates/CrashFallback';
 import { KitchenProvider } from '@components/templates/KitchenProvider';
@@ -34,6 +35,7 @@ export function RootNavigator(): ReactElement | null {
         <StackNavigator isSignedIn />
         <AccountSwitchDialog />
         <SyncConflictDialog />
+        <TrackingConsentPrompt />
         <CoinRecovery />
       </NavigationHost>
     </KitchenProvider>

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { PinMetrics } from '@domain/pinLabelLayout';
 import { useAppTheme } from '@styles/theme';
 
-export const PIN_DOT_SIZE = 16;
+const PIN_DOT_SIZE = 16;
+export const PIN_METRICS: PinMetrics = { dotRadius: PIN_DOT_SIZE / 2, gap: 4 };
 
 export function PinDot(): ReactElement {
   const { colors } = useAppTheme();

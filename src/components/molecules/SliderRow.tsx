@@ -31,6 +31,8 @@ export function SliderRow({
 }: SliderRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  // The slider runs from 0 to 1, because it reads a value of 0 as unset.
+  const getValueAt = (fraction: number) => min + fraction * (max - min);
   return (
     <View style={styles.row}>
       <AppText
@@ -49,13 +51,11 @@ export function SliderRow({
       />
       <View aria-hidden style={styles.track}>
         <Slider
-          value={value}
-          minimumValue={min}
-          maximumValue={max}
+          value={(value - min) / (max - min)}
           disabled={isDisabled}
           tapToSeek
-          onValueChange={onSlide}
-          onSlidingComplete={onSettle}
+          onValueChange={fraction => onSlide(getValueAt(fraction))}
+          onSlidingComplete={fraction => onSettle(getValueAt(fraction))}
           thumbTintColor={isDisabled ? colors.outlineVariant : colors.primary}
           minimumTrackTintColor={colors.outlineVariant}
           maximumTrackTintColor={colors.outlineVariant}

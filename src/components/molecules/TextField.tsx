@@ -49,7 +49,6 @@ export function TextField({
   const error = isTooLong ? t('common.tooLong') : errorMessage;
   const idleBorderColor = isFocused ? colors.primary : colors.outlineVariant;
   const borderColor = error ? colors.error : idleBorderColor;
-  const lineCount = Math.max(minLineCount, inputProps.value.split('\n').length);
 
   return (
     <View style={styles.container}>
@@ -95,7 +94,7 @@ export function TextField({
             {
               fontFamily: fonts.bodyMedium.fontFamily,
               color: colors.onSurface,
-              minHeight: lineCount * LINE_HEIGHT,
+              minHeight: minLineCount * LINE_HEIGHT,
             },
             inputProps.multiline && styles.multiline,
           ]}

@@ -65,7 +65,7 @@ export const twinFrame = {
   alignment: {
     title: 'Line up',
     subtitle: 'Drag, pinch and twist',
-    hint: 'Line up the plate, not the food, so that a change in size still shows.',
+    hint: 'Line up the plate, not the food, so that size changes show.',
     hintAlone: 'Center the plate in the frame. Your next try lines up with this one.',
     area: 'Remake over the reference',
     adjust: 'Adjust',

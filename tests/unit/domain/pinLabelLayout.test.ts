@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { layoutPinLabels } from '@domain/pinLabelLayout';
+import { followAnchor, layoutPinLabels } from '@domain/pinLabelLayout';
 
 const PANE = { width: 194, height: 258 };
 const METRICS = { dotRadius: 8, gap: 4 };
@@ -55,4 +55,10 @@ it('keeps labels that are not marked as overlapping clear of each other', () => 
     }
   });
   fc.assert(property, { seed: 61 });
+});
+
+it('flips a label that a drag takes to the right edge', () => {
+  const relativeLabel = { ...LABEL_SIZE, x: 12, y: -11 };
+
+  expect(followAnchor({ x: 180, y: 100 }, relativeLabel, PANE, METRICS)).toEqual({ x: 108, y: 89 });
 });

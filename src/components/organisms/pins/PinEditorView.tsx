@@ -33,7 +33,7 @@ import { PinFormPanel } from './PinFormPanel';
 import { PinListPanel } from './PinListPanel';
 
 /** The form's usual height. The photo keeps its size when the form grows over it. */
-const MIN_PANEL_HEIGHT = 200;
+const MIN_PANEL_HEIGHT = 186;
 
 interface PinEditorViewProps {
   comparison: Comparison;

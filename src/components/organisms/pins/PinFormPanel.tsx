@@ -8,6 +8,7 @@ import { PillButton } from '@components/atomic/PillButton';
 import { ACTION_BAR_ITEM, ActionBar } from '@components/molecules/ActionBar';
 import type { Point } from '@domain/geometry';
 import type { PinEditor } from '@hooks/usePinEditor';
+import type { PinLabels } from '@hooks/usePinLabels';
 import { layout } from '@styles/layout';
 import { BUTTON_HEIGHT, GUTTER, SPACING } from '@styles/metrics';
 import { useAppTheme } from '@styles/theme';
@@ -26,7 +27,7 @@ const NUDGES = [
 
 interface PinFormPanelProps {
   editor: PinEditor;
-  labels: string[];
+  labels: PinLabels;
   onNudge(delta: Point): void;
 }
 

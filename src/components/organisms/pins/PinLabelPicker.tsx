@@ -7,31 +7,32 @@ import { AppText } from '@components/atomic/AppText';
 import { ChoiceChip } from '@components/atomic/ChoiceChip';
 import { FormTextField } from '@components/molecules/FormTextField';
 import { TEXT_LIMITS } from '@domain/text';
+import type { PinLabels } from '@hooks/usePinLabels';
 import type { PinFormValues } from '@schemas/pinSchema';
 import { GUTTER, SPACING } from '@styles/metrics';
 
-/** About this many chips fit on a phone without scrolling. */
-const VISIBLE_CHIP_COUNT = 3;
-
 interface PinLabelPickerProps {
   control: Control<PinFormValues>;
-  labels: string[];
+  labels: PinLabels;
 }
 
 export function PinLabelPicker({ control, labels }: PinLabelPickerProps): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'label' });
-  const [initialLabel] = useState(field.value);
+  const [leadingLabel, setLeadingLabel] = useState(field.value);
   const [isTyping, setIsTyping] = useState(false);
 
-  // An existing pin's label moves to the front when it would be out of sight.
-  const isInSight =
-    initialLabel === '' || labels.slice(0, VISIBLE_CHIP_COUNT).includes(initialLabel);
-  const chipLabels = isInSight ? labels : [...new Set([initialLabel, ...labels])];
+  // Few chips fit without scrolling, so the likeliest come first.
+  const { presets, recent } = labels;
+  const offered = isTyping ? [...recent, ...presets] : [...presets, ...recent];
+  const chipLabels = [...new Set(leadingLabel ? [leadingLabel, ...offered] : offered)];
 
   function selectLabel(label: string): void {
     setIsTyping(false);
     field.onChange(label);
+    if (isTyping) {
+      setLeadingLabel(label);
+    }
   }
 
   return (

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
-import { PIN_DOT_SIZE } from '@components/atomic/PinDot';
+import { PIN_METRICS } from '@components/atomic/PinDot';
 import type { Pin } from '@domain/entities';
 import {
   convertPaneToPixels,
@@ -10,12 +10,11 @@ import {
   type Point,
   type Size,
 } from '@domain/geometry';
-import { layoutPinLabels } from '@domain/pinLabelLayout';
+import { layoutPinLabels, type Rectangle } from '@domain/pinLabelLayout';
 import { filterPinsInCrop, type GhostPin } from '@domain/pins';
 
 import { PinMarker, type PaneView } from './PinMarker';
 
-const PIN_METRICS = { dotRadius: PIN_DOT_SIZE / 2, gap: 4 };
 const UNMEASURED_SIZE = { width: 0, height: 0 };
 
 interface PinLayerProps {
@@ -54,13 +53,13 @@ export function PinLayer({
   }));
   const layouts = layoutPinLabels(requests, getPaneSize(paneWidth), PIN_METRICS);
 
-  function getLabelOffset(pinId: string): Point | null {
+  function getLabelBounds(pinId: string): Rectangle | null {
     const index = requests.findIndex(request => request.pinId === pinId);
     const anchor = requests[index]?.anchor;
     const label = layouts[index];
     const isCollapsed = collapsesOverlaps && label?.isOverlapping && pinId !== selectedPinId;
     return anchor && label && label.width > 0 && !isCollapsed
-      ? { x: label.x - anchor.x, y: label.y - anchor.y }
+      ? { ...label, x: label.x - anchor.x, y: label.y - anchor.y }
       : null;
   }
 
@@ -77,7 +76,7 @@ export function PinLayer({
     pin,
     view,
     isSelected: pin.id === selectedPinId,
-    labelOffset: getLabelOffset(pin.id),
+    labelBounds: getLabelBounds(pin.id),
     onLabelLayout: (event: LayoutChangeEvent) => recordLabelSize(pin.id, event),
   });
 

@@ -4,24 +4,27 @@ import { StyleSheet, type LayoutChangeEvent } from 'react-native';
 import { Gesture, GestureDetector, type ComposedGesture } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
+  useDerivedValue,
   useSharedValue,
   type DerivedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { PinDot } from '@components/atomic/PinDot';
+import { PIN_METRICS, PinDot } from '@components/atomic/PinDot';
 import { PinLabel } from '@components/atomic/PinLabel';
 import type { Pin } from '@domain/entities';
 import {
   clampPoint,
   convertPaneToPixels,
   convertPixelsToPane,
+  getPaneSize,
   mapPaneToPhoto,
   mapPhotoToPane,
   type AlignedPhoto,
   type Crop,
   type Point,
 } from '@domain/geometry';
+import { followAnchor, type Rectangle } from '@domain/pinLabelLayout';
 import { GHOST_PIN_OPACITY } from '@domain/pins';
 import { layout } from '@styles/layout';
 import { MIN_TOUCH_SIZE, SPACING } from '@styles/metrics';
@@ -43,8 +46,8 @@ interface PinMarkerProps {
   view: PaneView;
   isGhost: boolean;
   isSelected: boolean;
-  /** From the dot's center to the label's top-left corner; null hides the label. */
-  labelOffset: Point | null;
+  /** Relative to the dot's center; null hides the label. */
+  labelBounds: Rectangle | null;
   onLabelLayout: (event: LayoutChangeEvent) => void;
   /** Called on a tap and on a long press. */
   onPress: () => void;
@@ -57,7 +60,7 @@ export function PinMarker({
   view: { source, liveCrop, paneWidth },
   isGhost,
   isSelected,
-  labelOffset,
+  labelBounds,
   onLabelLayout,
   onPress,
   onMove,
@@ -68,10 +71,17 @@ export function PinMarker({
   const position = useSharedValue({ x, y });
   useEffect(() => position.set({ x, y }), [position, x, y]);
 
-  const anchorStyle = useAnimatedStyle(() => {
-    const panePoint = mapPhotoToPane(position.get(), source, liveCrop.get());
-    const anchor = convertPaneToPixels(panePoint, paneWidth);
-    return { transform: [{ translateX: anchor.x }, { translateY: anchor.y }] };
+  const anchor = useDerivedValue(() =>
+    convertPaneToPixels(mapPhotoToPane(position.get(), source, liveCrop.get()), paneWidth)
+  );
+  const dotPosition = useAnimatedStyle(() => ({
+    transform: [{ translateX: anchor.get().x }, { translateY: anchor.get().y }],
+  }));
+  const labelPosition = useAnimatedStyle(() => {
+    const origin = labelBounds
+      ? followAnchor(anchor.get(), labelBounds, getPaneSize(paneWidth), PIN_METRICS)
+      : anchor.get();
+    return { transform: [{ translateX: origin.x }, { translateY: origin.y }] };
   });
 
   function handlePress(): void {
@@ -104,9 +114,6 @@ export function PinMarker({
 
   const label = pin.label || t('pins.newPin');
   const opacity = isGhost && !isSelected ? GHOST_PIN_OPACITY : 1;
-  const labelStyle = labelOffset
-    ? { left: labelOffset.x, top: labelOffset.y, opacity }
-    : styles.hiddenLabel;
   return (
     <>
       <GestureDetector gesture={createGesture('dot')}>
@@ -120,7 +127,7 @@ export function PinMarker({
             styles.dot,
             { opacity, borderColor: isSelected ? colors.photoLabel : 'transparent' },
             isSelected && styles.selectedDot,
-            anchorStyle,
+            dotPosition,
           ]}
         >
           <PinDot />
@@ -135,8 +142,8 @@ export function PinMarker({
               styles.label,
               { maxWidth: paneWidth - SPACING.xl },
               isSelected && styles.selectedLabel,
-              labelStyle,
-              anchorStyle,
+              labelBounds ? { opacity } : styles.hiddenLabel,
+              labelPosition,
             ]}
           >
             <PinLabel label={pin.label} hasVoiceNote={!isGhost && pin.voiceFileName !== null} />
@@ -159,7 +166,7 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
   },
   selectedDot: { backgroundColor: 'rgba(255, 255, 255, 0.25)' },
-  label: { position: 'absolute' },
+  label: { position: 'absolute', left: 0, top: 0 },
   selectedLabel: { zIndex: 1 },
-  hiddenLabel: { left: 0, top: 0, opacity: 0, pointerEvents: 'none' },
+  hiddenLabel: { opacity: 0, pointerEvents: 'none' },
 });

@@ -8,7 +8,7 @@ import { AppIcon } from '@components/atomic/AppIcon';
 import { clamp } from '@domain/geometry';
 import type { LiveValue } from '@hooks/useLiveValue';
 import { layout } from '@styles/layout';
-import { MIN_TOUCH_SIZE } from '@styles/metrics';
+import { MIN_TOUCH_SIZE, SPACING } from '@styles/metrics';
 import { useAppTheme } from '@styles/theme';
 
 const ACCESSIBILITY_STEP = 0.1;
@@ -97,5 +97,13 @@ const styles = StyleSheet.create({
   verticalLine: { position: 'absolute', top: 0, bottom: 0, width: 2, boxShadow },
   horizontalLine: { position: 'absolute', left: 0, right: 0, height: 2, boxShadow },
   largeKnob: { ...layout.center, width: 44, height: 44, borderRadius: 22, boxShadow },
-  smallKnob: { ...layout.center, width: 28, height: 28, borderRadius: 14, boxShadow },
+  smallKnob: {
+    ...layout.center,
+    alignSelf: 'flex-end',
+    marginRight: SPACING.sm,
+    width: 28,
+    height: 28,
+    borderRadius: 14,
+    boxShadow,
+  },
 });

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppIcon } from '@components/atomic/AppIcon';
 import { AppText } from '@components/atomic/AppText';
 import { Touchable } from '@components/atomic/Touchable';
 import type { Quality, Rating } from '@domain/entities';
-import { RADII, SPACING } from '@styles/metrics';
+import { COMPACT_TEXT_SCALE, RADII, SPACING } from '@styles/metrics';
 import { useAppTheme } from '@styles/theme';
 
 const APPEARANCES = {
@@ -34,6 +34,8 @@ export function RatingTile({
   const { icon, color } = APPEARANCES[rating ?? 'unrated'];
   const name = t(`common.qualities.${quality}.name`);
   const word = rating && t(`common.qualities.${quality}.${rating}`);
+  // With large text the four tiles form two rows.
+  const flexBasis = useWindowDimensions().fontScale > COMPACT_TEXT_SCALE ? '45%' : '22%';
   const borderColor = isExpanded ? colors.primary : colors.surface;
   return (
     <Touchable
@@ -43,7 +45,7 @@ export function RatingTile({
       })}
       aria-expanded={isExpanded}
       onPress={onPress}
-      style={[styles.tile, { backgroundColor: colors.surface, borderColor }]}
+      style={[styles.tile, { backgroundColor: colors.surface, borderColor, flexBasis }]}
     >
       <AppText variant='bodySmall' color='onSurfaceVariant'>
         {name}
@@ -61,7 +63,6 @@ export function RatingTile({
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: '22%',
     alignItems: 'center',
     paddingHorizontal: 2,
     paddingVertical: SPACING.sm,

@@ -24,8 +24,9 @@ import { ReferenceStrip } from './ReferenceStrip';
 import { SectionCard } from './SectionCard';
 import { ToolRow } from './ToolRow';
 
-/** What stays visible under a stacked pane: the tool row. */
+/** What stays visible under a stacked pane: the tool row, or the filmstrip while it is open. */
 const TOOL_ROW_HEIGHT = 88;
+const FILMSTRIP_HEIGHT = 172;
 
 interface TwinFrameViewProps {
   comparison: Comparison;
@@ -45,6 +46,7 @@ export function TwinFrameView({ comparison }: TwinFrameViewProps): ReactElement 
   const hasOtherAttempts = attempts?.length !== 1;
   const hiddenPinCount =
     remake.pins.length - filterPinsInCrop(remake.pins, remake, remake.crop).length;
+  const reservedHeight = showsReferenceStrip ? FILMSTRIP_HEIGHT : TOOL_ROW_HEIGHT;
   const logNextAttempt = () => navigation.navigate('RemakeForm', { dishId: dish.id });
   const toggleReferenceStrip = () => setShowsReferenceStrip(!showsReferenceStrip);
 
@@ -72,7 +74,7 @@ export function TwinFrameView({ comparison }: TwinFrameViewProps): ReactElement 
               ghosts={ghosts.drawn}
               showsHeightGuide={showsHeightGuide}
               hasOtherAttempts={hasOtherAttempts}
-              bounds={{ width: viewSize.width, height: viewSize.height - TOOL_ROW_HEIGHT }}
+              bounds={{ width: viewSize.width, height: viewSize.height - reservedHeight }}
               onPickReference={hasOtherAttempts ? toggleReferenceStrip : logNextAttempt}
             />
             <View style={styles.details}>
