@@ -17,7 +17,7 @@ import { isProofRejected, useSendSignInMail, useSignInWithProof } from '@hooks/u
 import { verificationCodeFormSchema } from '@schemas/signInSchemas';
 import { showSnackbar } from '@stores/snackbarStore';
 import { layout } from '@styles/layout';
-import { SPACING } from '@styles/metrics';
+import { MIN_TOUCH_SIZE, SPACING } from '@styles/metrics';
 import { useAppTheme } from '@styles/theme';
 
 import { MailErrorNotice } from './MailErrorNotice';
@@ -86,13 +86,20 @@ export function VerificationCodeForm({
           <AppText color='onSurfaceVariant' style={styles.message}>
             {t('signIn.sentMessage', { email })}
           </AppText>
-          <PillButton
-            variant='text'
-            label={seconds > 0 ? t('signIn.resendCountdown', { seconds }) : t('signIn.resend')}
-            isDisabled={seconds > 0}
-            isLoading={sendMail.isPending}
-            onPress={resendMail}
-          />
+          <View style={styles.resend}>
+            {seconds > 0 ? (
+              <AppText variant='labelLarge' color='onSurfaceVariant'>
+                {t('signIn.resendCountdown', { seconds })}
+              </AppText>
+            ) : (
+              <PillButton
+                variant='text'
+                label={t('signIn.resend')}
+                isLoading={sendMail.isPending}
+                onPress={resendMail}
+              />
+            )}
+          </View>
         </View>
         {sendMail.isError ? (
           <MailErrorNotice error={sendMail.error} onRetry={resendMail} />
@@ -121,5 +128,6 @@ export function VerificationCodeForm({
 const styles = StyleSheet.create({
   hero: { ...layout.center, flexGrow: 1, gap: SPACING.md },
   badge: { ...layout.center, width: 96, height: 96, borderRadius: 48 },
+  resend: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   message: { textAlign: 'center', width: '100%', maxWidth: 320 },
 });
