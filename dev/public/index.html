@@ -27,6 +27,11 @@
         scrollbar-width: none;
       }
 
+      /* A multi-line field grows with its text on a phone. */
+      textarea {
+        field-sizing: content;
+      }
+
       /* A phone's status bar and home indicator: react-native-safe-area-context measures this
          element's padding. The dev bar occupies the top inset. */
       body > div[style*='safe-area-inset'] {
