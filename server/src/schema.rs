@@ -85,6 +85,7 @@ diesel::table! {
         media_byte_count -> BigInt,
         is_barred_from_posting -> Bool,
         created_at -> BigInt,
+        restored_revision -> BigInt,
     }
 }
 

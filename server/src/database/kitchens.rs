@@ -18,6 +18,7 @@ use crate::{
 pub struct KitchenState {
     pub coins: i64,
     pub revision: Revision,
+    pub restored_revision: Revision,
     pub media_byte_count: i64,
     pub is_barred_from_posting: bool,
 }

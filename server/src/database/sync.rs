@@ -42,6 +42,9 @@ pub fn start_epoch(
             sync_state::initial_revision.eq(min_revision),
         ))
         .execute(connection)?;
+    diesel::update(kitchens::table)
+        .set(kitchens::restored_revision.eq(kitchens::revision))
+        .execute(connection)?;
     diesel::update(kitchens::table.filter(kitchens::revision.lt(min_revision)))
         .set(kitchens::revision.eq(min_revision))
         .execute(connection)

@@ -31,8 +31,10 @@ pub async fn pull_changes(
     context
         .database
         .read(move |connection| {
+            let kitchen = kitchens::get_state(connection, kitchen_id)?;
             let mut page = SyncPage {
-                revision: kitchens::get_state(connection, kitchen_id)?.revision,
+                revision: kitchen.revision,
+                restored_revision: kitchen.restored_revision,
                 sync_epoch: sync::get_epoch(connection)?,
                 ..SyncPage::default()
             };

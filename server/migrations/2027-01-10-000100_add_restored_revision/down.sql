@@ -1,0 +1,1 @@
+ALTER TABLE kitchens DROP COLUMN restored_revision;
