@@ -48,7 +48,7 @@ pub enum ErrorCode {
     DailyPostLimit,
     InternalError,
     Overloaded,
-    StorageFull,
+    ServerStorageFull,
     MailUnavailable,
     AppleUnavailable,
     StoreUnavailable,
@@ -108,7 +108,7 @@ impl ApiError {
 
     fn from_full_disk(cause: impl fmt::Display) -> Self {
         tracing::error!("{cause}");
-        ErrorCode::StorageFull.with_message("the server has no free disk space")
+        ErrorCode::ServerStorageFull.with_message("the server has no free disk space")
     }
 }
 

@@ -64,7 +64,7 @@ struct AppleSignInRequest {
 #[utoipa::path(security(()), responses(
     (status = 204, description = "The same for known and unknown addresses"),
     (status = 429, body = ErrorBody, description = "`rate_limited`, `mail_limit_reached`"),
-    (status = 503, body = ErrorBody, description = "`mail_unavailable`, `overloaded`, `storage_full`"),
+    (status = 503, body = ErrorBody, description = "`mail_unavailable`, `overloaded`, `server_storage_full`"),
 ))]
 #[post("/auth/magic-link")]
 async fn send_magic_link(
@@ -101,7 +101,7 @@ async fn verify_sign_in(
 #[utoipa::path(security(()), responses(
     (status = 200, body = AppleNonce, description = "Valid for 15 minutes"),
     (status = 429, body = ErrorBody, description = "`rate_limited`"),
-    (status = 503, body = ErrorBody, description = "`apple_unavailable`, `overloaded`, `storage_full`"),
+    (status = 503, body = ErrorBody, description = "`apple_unavailable`, `overloaded`, `server_storage_full`"),
 ))]
 #[post("/auth/apple/nonce")]
 async fn create_apple_nonce(
@@ -116,7 +116,7 @@ async fn create_apple_nonce(
 #[utoipa::path(security(()), responses(
     (status = 200, body = SignIn, description = "Signed in"),
     (status = 401, body = ErrorBody, description = "`invalid_credentials`"),
-    (status = 503, body = ErrorBody, description = "`apple_unavailable`, `overloaded`, `storage_full`"),
+    (status = 503, body = ErrorBody, description = "`apple_unavailable`, `overloaded`, `server_storage_full`"),
 ))]
 #[post("/auth/apple")]
 async fn sign_in_with_apple(

@@ -48,7 +48,7 @@ async fn list_coin_packs(_: Session) -> Json<Vec<CoinPack>> {
     (status = 200, body = PurchaseResult, description = "The phone may finish the transaction. A duplicate gets the original result"),
     (status = 409, body = ErrorBody, description = "`purchase_pending`, `receipt_for_another_kitchen`"),
     (status = 422, body = ErrorBody, description = "`invalid_value`, `invalid_receipt`"),
-    (status = 503, body = ErrorBody, description = "`store_unavailable`, `overloaded`, `storage_full`"),
+    (status = 503, body = ErrorBody, description = "`store_unavailable`, `overloaded`, `server_storage_full`"),
 ))]
 #[post("/purchases/verify")]
 async fn verify_purchase(

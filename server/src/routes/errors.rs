@@ -76,9 +76,8 @@ impl ResponseError for ApiError {
             }
             RateLimited | MailLimitReached | DailyPostLimit => StatusCode::TOO_MANY_REQUESTS,
             InternalError => StatusCode::INTERNAL_SERVER_ERROR,
-            Overloaded | StorageFull | MailUnavailable | AppleUnavailable | StoreUnavailable => {
-                StatusCode::SERVICE_UNAVAILABLE
-            }
+            Overloaded | ServerStorageFull | MailUnavailable | AppleUnavailable
+            | StoreUnavailable => StatusCode::SERVICE_UNAVAILABLE,
         }
     }
 

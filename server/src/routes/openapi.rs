@@ -59,7 +59,7 @@ fn add_common_errors(operation: &mut Operation) {
         (
             needs_session || has_body,
             "503",
-            "`overloaded`, `storage_full`",
+            "`overloaded`, `server_storage_full`",
         ),
     ];
     for (_, status, description) in common_errors.into_iter().filter(|error| error.0) {
