@@ -8,7 +8,8 @@ import type { SyncService } from './sync/SyncService';
 /** The signed-in kitchen's resources. Service functions take it as their first argument. */
 export interface KitchenContext {
   id: string;
-  email: string;
+  /** Null for an Apple account that shares no address. */
+  email: string | null;
   adapters: Adapters;
   sessionToken: string;
   /** Sends this kitchen's session token, also after another kitchen has signed in. */

@@ -1,11 +1,12 @@
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, count, eq, inArray, isNull, sql } from 'drizzle-orm';
 
 import type { Dish } from '@domain/entities';
 import { normalizeSearchText } from '@domain/text';
 
 import type { Executor } from '../Database';
 import { dishes } from '../schema/log';
-import { buildUpsertAssignments, splitIntoBatches } from '../statements';
+import { buildUpsertAssignments, isInList, splitIntoBatches } from '../statements';
+import { addDishFilesAsCandidates } from './cleanupRepository';
 
 export function mapDishRow(row: typeof dishes.$inferSelect): Dish {
   const { coverFileName: fileName, coverThumbnailFileName: thumbnailFileName } = row;
@@ -29,6 +30,22 @@ export async function findDish(executor: Executor, dishId: string): Promise<Dish
   return row ? mapDishRow(row) : null;
 }
 
+export async function countDishesAndRemakes(
+  executor: Executor
+): Promise<Record<'dishCount' | 'remakeCount', number>> {
+  const [counts] = await executor
+    .select({ dishCount: count(), remakeCount: sql<number>`total(${dishes.remakeCount})` })
+    .from(dishes)
+    .where(isNull(dishes.deletionState));
+  return counts ?? { dishCount: 0, remakeCount: 0 };
+}
+
+/** Includes dishes whose deletion has not been synced. */
+export async function listStoredDishes(executor: Executor, dishIds: string[]): Promise<Dish[]> {
+  const rows = await executor.select().from(dishes).where(isInList(dishes.id, dishIds));
+  return rows.map(mapDishRow);
+}
+
 /** Inserts or overwrites the dishes' content. Sync columns keep their values. */
 export async function upsertDishes(executor: Executor, records: Dish[]): Promise<void> {
   const rows = records.map(({ coverPhoto, ...dish }) => ({
@@ -38,6 +55,10 @@ export async function upsertDishes(executor: Executor, records: Dish[]): Promise
     coverThumbnailFileName: coverPhoto?.thumbnailFileName ?? null,
   }));
   for (const batch of splitIntoBatches(rows)) {
+    await addDishFilesAsCandidates(
+      executor,
+      batch.map(row => row.id)
+    );
     await executor
       .insert(dishes)
       .values(batch)

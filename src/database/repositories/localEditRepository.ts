@@ -9,7 +9,7 @@ import { updateDishSummaries, upsertDishes } from './dishRepository';
 import { upsertRemakes } from './remakeRepository';
 
 /** Every edit made on this phone goes through this file, which marks the row for upload. */
-const UNSYNCED = { syncState: 'local', editCount: sql`edit_count + 1` } as const;
+const UNSYNCED = { syncState: 'local' } as const;
 
 export async function storeEditedDish(executor: Executor, dish: Dish): Promise<void> {
   await upsertDishes(executor, [dish]);
@@ -30,6 +30,11 @@ export async function markDishDeleted(executor: Executor, dishId: string): Promi
     .update(remakes)
     .set({ deletionState: 'withDish' })
     .where(and(eq(remakes.dishId, dishId), isNull(remakes.deletionState)));
+  // Undo must not show a remake whose dish is gone.
+  await executor
+    .update(remakes)
+    .set({ deletionState: 'confirmed' })
+    .where(and(eq(remakes.dishId, dishId), eq(remakes.deletionState, 'undoable')));
 }
 
 /** Moves a remake between deletion states, where null is visible. Other states are left alone. */
@@ -52,6 +57,6 @@ export async function changeRemakeDeletionState(
 export async function confirmUndoableDeletions(executor: Executor): Promise<void> {
   await executor
     .update(remakes)
-    .set({ deletionState: 'confirmed' })
+    .set({ ...UNSYNCED, deletionState: 'confirmed' })
     .where(eq(remakes.deletionState, 'undoable'));
 }

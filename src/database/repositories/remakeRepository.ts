@@ -5,7 +5,8 @@ import { normalizeSearchText } from '@domain/text';
 
 import type { Executor } from '../Database';
 import { remakes } from '../schema/log';
-import { buildUpsertAssignments, splitIntoBatches } from '../statements';
+import { buildUpsertAssignments, isInList, splitIntoBatches } from '../statements';
+import { addRemakeFilesAsCandidates } from './cleanupRepository';
 import { updateDishSummaries } from './dishRepository';
 import { listPinsByRemake, replacePins } from './pinRepository';
 
@@ -125,8 +126,33 @@ export async function findAttempt(
   return attempt ?? null;
 }
 
+/** Includes remakes whose deletion has not been synced. */
+export async function listStoredRemakes(
+  executor: Executor,
+  remakeIds: string[]
+): Promise<Remake[]> {
+  const rows = await executor.select().from(remakes).where(isInList(remakes.id, remakeIds));
+  const pinsByRemakeId = await listPinsByRemake(executor, remakeIds);
+  return rows.map(row => mapRemakeRow(row, pinsByRemakeId.get(row.id) ?? []));
+}
+
+export async function listDishIdsOfRemakes(
+  executor: Executor,
+  remakeIds: string[]
+): Promise<string[]> {
+  const rows = await executor
+    .selectDistinct({ dishId: remakes.dishId })
+    .from(remakes)
+    .where(isInList(remakes.id, remakeIds));
+  return rows.map(row => row.dishId);
+}
+
 /** Inserts or overwrites the remakes' content and pins. Sync columns keep their values. */
 export async function upsertRemakes(executor: Executor, records: Remake[]): Promise<void> {
+  const ids = records.map(remake => remake.id);
+  // A remake that is recovered from a deleted dish moves to another one.
+  const previousDishIds = await listDishIdsOfRemakes(executor, ids);
+  await addRemakeFilesAsCandidates(executor, ids);
   for (const batch of splitIntoBatches(records.map(buildRemakeRow))) {
     await executor
       .insert(remakes)
@@ -134,8 +160,5 @@ export async function upsertRemakes(executor: Executor, records: Remake[]): Prom
       .onConflictDoUpdate({ target: remakes.id, set: buildUpsertAssignments(batch[0] ?? {}) });
   }
   await replacePins(executor, records);
-  await updateDishSummaries(
-    executor,
-    records.map(remake => remake.dishId)
-  );
+  await updateDishSummaries(executor, [...previousDishIds, ...records.map(({ dishId }) => dishId)]);
 }

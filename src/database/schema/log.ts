@@ -26,6 +26,8 @@ export const dishes = sqliteTable(
     lastCookedOn: text(),
   },
   table => [
+    index('dishes_by_cover').on(table.coverFileName),
+    index('dishes_by_cover_thumbnail').on(table.coverThumbnailFileName),
     index('dishes_unsynced')
       .on(table.syncState)
       .where(sql`sync_state <> 'synced'`),
@@ -66,6 +68,8 @@ export const remakes = sqliteTable(
       table.id
     ),
     index('remakes_by_date').on(table.deletionState, table.cookedOn, table.createdAt, table.id),
+    index('remakes_by_photo').on(table.photoFileName),
+    index('remakes_by_thumbnail').on(table.thumbnailFileName),
     index('remakes_unsynced')
       .on(table.syncState)
       .where(sql`sync_state <> 'synced'`),
@@ -90,5 +94,8 @@ export const pins = sqliteTable(
   table => [
     primaryKey({ columns: [table.remakeId, table.sortIndex] }),
     index('pins_by_creation').on(table.createdAt),
+    index('pins_by_voice_note')
+      .on(table.voiceFileName)
+      .where(sql`voice_file_name IS NOT NULL`),
   ]
 );

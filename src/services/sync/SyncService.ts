@@ -1,13 +1,17 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { StoreApi } from 'zustand/vanilla';
 
-import type { DownloadStatus, SyncStatus } from '@domain/syncPhase';
+import type { Unsubscribe } from '@adapters/network';
+import type { SyncStatus } from '@domain/syncPhase';
 
 import type { KitchenContext } from '../Kitchen';
-
-export interface MediaDownloads extends DownloadStatus {
-  /** Files that rows name and that this phone does not have yet. */
-  missingFileNames: ReadonlySet<string>;
-}
+import { createLiveUpdates } from './liveUpdates';
+import { createMediaDownloader, type MediaDownloads } from './mediaDownloader';
+import { createPassScheduler } from './passScheduler';
+import { createRetryTimer, RETRY_DELAYS_MS } from './retryTimer';
+import { runPass } from './runPass';
+import { createStatusTracker } from './statusTracker';
+import type { SyncContext } from './SyncContext';
+import { reportFailure } from './syncErrors';
 
 export interface SyncService {
   statusStore: StoreApi<SyncStatus>;
@@ -16,30 +20,97 @@ export interface SyncService {
   downloadMediaFile(fileName: string): Promise<void>;
   /** Pulls and uploads now, failed records included. Never rejects: `statusStore` has the result. */
   synchronize(): Promise<void>;
+  /** From now on, syncs after each edit, hint, reconnection and return to the foreground. */
   start(): void;
+  /** Abandons the open requests, and resolves when sync no longer uses the database or the files. */
   stop(): Promise<void>;
 }
 
-export function createSyncService(_kitchen: KitchenContext): Promise<SyncService> {
-  return Promise.resolve({
-    statusStore: createStore<SyncStatus>(() => ({
-      isSyncing: false,
-      isFirstPullPending: false,
-      unsyncedCount: 0,
-      failedCount: 0,
-      conflictCount: 0,
-      errorCode: null,
-      lastSyncedAt: null,
-    })),
-    mediaStore: createStore<MediaDownloads>(() => ({
-      missingFileNames: new Set(),
-      missingCount: 0,
-      downloadedCount: 0,
-      errorCode: null,
-    })),
-    downloadMediaFile: () => Promise.resolve(),
-    synchronize: () => Promise.resolve(),
-    start: () => undefined,
-    stop: () => Promise.resolve(),
+/** No pass starts before `mediaCleanup` resolves, and `stop` waits for it. */
+export async function createSyncService(
+  kitchen: KitchenContext,
+  mediaCleanup: Promise<void>
+): Promise<SyncService> {
+  const { network, lifecycle, crashReporter } = kitchen.adapters;
+  const abortController = new AbortController();
+  const { signal } = abortController;
+  const status = await createStatusTracker(kitchen);
+  const downloader = await createMediaDownloader(kitchen, signal);
+  const passes = createPassScheduler(runTrackedPass);
+  const retryTimer = createRetryTimer(RETRY_DELAYS_MS, () => void synchronize());
+  const liveUpdates = createLiveUpdates(kitchen, {
+    onConnect: () => void synchronize(),
+    onLogHint: () => passes.runSoon(),
   });
+  const context: SyncContext = {
+    ...kitchen,
+    signal,
+    reportProgress: isLogChanged => status.scheduleRefresh(isLogChanged),
+    reportMissingFiles: files => downloader.addMissingFiles(files),
+  };
+  let subscriptions: Unsubscribe[] = [];
+
+  async function runTrackedPass(isRetry: boolean): Promise<void> {
+    if (signal.aborted || !network.connectivity.isOnline()) {
+      return;
+    }
+    status.store.setState({ isSyncing: true });
+    try {
+      await mediaCleanup;
+      await status.finishPass(await runPass(context, isRetry));
+    } catch (error) {
+      // The database failed, as it does on a full disk, so no row could record the failure.
+      status.store.setState({ errorCode: reportFailure(kitchen, error) });
+    }
+    status.store.setState({ isSyncing: false });
+    if (status.store.getState().errorCode === null) {
+      retryTimer.reset();
+    } else {
+      retryTimer.schedule();
+    }
+    downloader.resume({ isRetry });
+  }
+
+  function synchronize(): Promise<void> {
+    return passes.runNow({ isRetry: true });
+  }
+
+  function reconnect(): void {
+    liveUpdates.connect();
+    void synchronize();
+  }
+
+  function handleLocalEdit(): void {
+    status.refresh().catch(crashReporter.captureError);
+    passes.runSoon();
+  }
+
+  return {
+    statusStore: status.store,
+    mediaStore: downloader.store,
+    downloadMediaFile: fileName => downloader.requestFile(fileName),
+    synchronize,
+
+    start() {
+      subscriptions = [
+        kitchen.changes.subscribe(({ topic, origin }) => {
+          if (topic === 'log' && origin === 'local') {
+            handleLocalEdit();
+          }
+        }),
+        network.connectivity.subscribe(reconnect),
+        lifecycle.onForeground(reconnect),
+      ];
+      reconnect();
+    },
+
+    async stop() {
+      abortController.abort();
+      subscriptions.forEach(unsubscribe => unsubscribe());
+      liveUpdates.disconnect();
+      await Promise.all([mediaCleanup, passes.drain(), downloader.drain()]);
+      retryTimer.reset();
+      status.cancelRefresh();
+    },
+  };
 }

@@ -1,0 +1,78 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Executor } from '@database/Database';
+import { readSetting } from '@database/repositories/settingRepository';
+import { listUnsyncedRows } from '@database/repositories/syncStateRepository';
+import type { SyncStatus } from '@domain/syncPhase';
+
+import type { KitchenContext } from '../Kitchen';
+import { SYNC_CURSOR } from './syncSettings';
+
+/** During a long pass, the status and the screens update at most this often. */
+const REFRESH_INTERVAL_MS = 400;
+
+export interface StatusTracker {
+  store: StoreApi<SyncStatus>;
+  scheduleRefresh(isLogChanged: boolean): void;
+  /** Refreshes now, instead of the scheduled time. */
+  refresh(): Promise<void>;
+  /** `errorCode` is that of a pass that failed as a whole. */
+  finishPass(errorCode: string | null): Promise<void>;
+  cancelRefresh(): void;
+}
+
+async function readStatus(executor: Executor): Promise<Omit<SyncStatus, 'isSyncing'>> {
+  const { completedAt } = await readSetting(executor, SYNC_CURSOR);
+  const rows = [
+    ...(await listUnsyncedRows(executor, 'dish')),
+    ...(await listUnsyncedRows(executor, 'remake')),
+  ];
+  const errorCodes = rows.filter(row => row.syncState === 'error').map(row => row.syncErrorCode);
+  return {
+    isFirstPullPending: completedAt === null,
+    unsyncedCount: rows.length,
+    failedCount: errorCodes.length,
+    conflictCount: rows.filter(row => row.hasConflict && !row.deletionState).length,
+    errorCode: errorCodes.find(code => code === 'media_quota_exceeded') ?? errorCodes[0] ?? null,
+    lastSyncedAt: completedAt,
+  };
+}
+
+export async function createStatusTracker(kitchen: KitchenContext): Promise<StatusTracker> {
+  const initialStatus = await kitchen.database.read(readStatus);
+  const store = createStore<SyncStatus>(() => ({ ...initialStatus, isSyncing: false }));
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let hasUnreportedChange = false;
+  let passErrorCode: string | null = null;
+
+  function cancelRefresh(): void {
+    clearTimeout(timer);
+    timer = undefined;
+  }
+
+  async function refresh(): Promise<void> {
+    cancelRefresh();
+    if (hasUnreportedChange) {
+      hasUnreportedChange = false;
+      kitchen.changes.emit({ topic: 'log', origin: 'remote' });
+    }
+    const status = await kitchen.database.read(readStatus);
+    store.setState({ ...status, errorCode: passErrorCode ?? status.errorCode });
+  }
+
+  return {
+    store,
+    refresh,
+    cancelRefresh,
+    scheduleRefresh(isLogChanged) {
+      hasUnreportedChange ||= isLogChanged;
+      timer ??= setTimeout(() => {
+        refresh().catch(kitchen.adapters.crashReporter.captureError);
+      }, REFRESH_INTERVAL_MS);
+    },
+    finishPass(errorCode) {
+      passErrorCode = errorCode;
+      return refresh();
+    },
+  };
+}
