@@ -1,9 +1,20 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { getSyncPhase, type SyncPhase } from '@domain/syncPhase';
+import {
+  getSyncPhase,
+  type DownloadStatus,
+  type SyncPhase,
+  type SyncStatus,
+} from '@domain/syncPhase';
+import { loadBackupSummary, type BackupSummary } from '@services/sync/backupSummary';
 
 import { useIsOnline } from './useIsOnline';
 import { useKitchen } from './useKitchen';
@@ -37,6 +48,22 @@ export function useIsRestoring(): boolean {
     useKitchen().sync.statusStore,
     status => status.isFirstPullPending && status.isSyncing && status.errorCode === null
   );
+}
+
+export function useSyncStatus(): SyncStatus {
+  return useStore(useKitchen().sync.statusStore);
+}
+
+export function useDownloadStatus(): DownloadStatus {
+  return useStore(useKitchen().sync.mediaStore);
+}
+
+export function useBackupSummary(): UseQueryResult<BackupSummary> {
+  const kitchen = useKitchen();
+  return useQuery({
+    queryKey: ['log', 'backupSummary'],
+    queryFn: () => loadBackupSummary(kitchen),
+  });
 }
 
 export function useSynchronize(): UseMutationResult<void, Error, void> {

@@ -1,4 +1,5 @@
 export const sync = {
+  title: 'Backup',
   statusButton: 'Backup: {{status}}',
   phases: {
     upToDate: 'Up to date',
@@ -9,8 +10,95 @@ export const sync = {
     quotaExceeded: 'Backup is full',
     failed: 'Didn’t finish',
   },
+  messages: {
+    upToDate: 'Your dishes, remakes, photos and voice notes are backed up.',
+    uploading_one: 'Sending 1 change. You can keep cooking.',
+    uploading_other: 'Sending {{count}} changes. You can keep cooking.',
+    restoringRows: 'Bringing your dishes and remakes to this phone.',
+    restoringFiles: 'Your log is here. Photos are on their way, starting with the ones you open.',
+    offline_zero: 'Everything still works. Backup continues when you’re connected again.',
+    offline_one: '1 change is saved on this phone. It goes up when you’re connected again.',
+    offline_other:
+      '{{count}} changes are saved on this phone. They go up when you’re connected again.',
+    conflict_one: 'One entry was changed on two phones. Both versions are kept until you choose.',
+    conflict_other:
+      '{{count}} entries were changed on two phones. Both versions are kept until you choose.',
+    quotaExceeded:
+      'New photos stay safe on this phone. To make room, delete remakes you don’t need; the space comes back after about a week.',
+    failed: '{{reason}}. Nothing is lost, and Twinplate will try again by itself.',
+  },
+  reasons: {
+    unknown: 'Something went wrong with the backup',
+    network_unreachable: 'The backup can’t be reached',
+    storage_full: 'This phone is out of storage',
+    media_quota_exceeded: 'No room for its photos',
+    photo_unavailable: 'A photo or voice note isn’t on this phone',
+    not_found: 'A photo or voice note hasn’t reached the backup yet',
+    payload_too_large: 'A photo or voice note is too large',
+    rate_limited: 'The backup is busy',
+  },
+  downloadProgress: '{{downloadedCount}} of {{totalCount}} files',
+  downloadProgressLabel: 'Photos and voice notes on this phone',
+  rows: {
+    dishes: 'Dishes',
+    remakes: 'Remakes',
+    unsynced: 'Waiting to go up',
+    lastSynced: 'Last checked',
+  },
+  nothing: 'Nothing',
+  never: 'Not yet',
+  todayAt: 'Today, {{time}}',
+  dateAt: '{{date}}, {{time}}',
+  timePattern: 'HH:mm',
+  privacyNote:
+    'Only you can see your backup. Sign in with the same account on a new phone and it all comes back.',
+  backUpNow: 'Back up now',
+  chooseVersions: 'Compare and choose',
   errorMark: 'Not backed up',
   errorMarkLabel: 'Not backed up. Retry',
   retry: 'Retry',
   retrying: 'Retrying…',
+  conflict: {
+    titles: {
+      name: 'Which name?',
+      pantryNote: 'Which pantry note?',
+      methodNote: 'Which method note?',
+      vsLastNote: 'Which comparison note?',
+      label: 'Which pin label?',
+      note: 'Which stove note for “{{pinLabel}}”?',
+      photo: 'Which photo?',
+      pinLimit: 'Which pins?',
+    },
+    dish: 'This dish',
+    remake: '{{dishName}} on {{date}}',
+    messages: {
+      text: '{{subject}} was changed on two phones.',
+      photo:
+        '{{subject}} has a different photo on each phone. Pins and line-up go with the one you keep.',
+      pinLimit: '{{subject}} got new pins on two phones, and a remake holds up to 12.',
+    },
+    local: 'This phone',
+    remote: 'Other phone',
+    both: 'Both, one after the other',
+    emptyText: 'Left empty',
+    pinCount_zero: 'No pins',
+    pinCount_one: '1 pin',
+    pinCount_other: '{{count}} pins',
+    keep: 'Keep this',
+    keepBoth: 'Keep both',
+    postpone: 'Decide later',
+  },
+  notices: {
+    deletionRefused: {
+      title: '{{dishName}} is back',
+      message:
+        'Another phone added a remake that this one hadn’t seen when you deleted the dish, so nothing was deleted. You can delete it again if you still want to.',
+    },
+    remakesRecovered: {
+      title: 'Your new cooking is safe',
+      message:
+        '{{dishName}} was deleted on another phone. What you had added here since is kept in a new dish with the same name.',
+    },
+    openDish: 'Open dish',
+  },
 } as const;

@@ -12,11 +12,11 @@ export function SyncStatusButton(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const phase = useSyncPhase();
-  const { name, needsAttention } = PHASE_ICONS[phase];
+  const { name, tone } = PHASE_ICONS[phase];
   return (
     <IconAction
       icon={name}
-      color={needsAttention ? 'secondary' : 'onSurfaceVariant'}
+      color={tone === 'warning' ? 'secondary' : 'onSurfaceVariant'}
       label={t('sync.statusButton', { status: t(`sync.phases.${phase}`) })}
       onPress={() => navigation.navigate('SyncStatus')}
     />
