@@ -13,6 +13,7 @@ import { DishTimeline } from '@components/organisms/dishes/DishTimeline';
 import { ExportButton } from '@components/organisms/exports/ExportButton';
 import { RecordScreen } from '@components/templates/RecordScreen';
 import { useDishOverview } from '@hooks/useDish';
+import { useDishAttempts } from '@hooks/useRemake';
 import { useDrafts } from '@hooks/useRemakeDraft';
 import type { ScreenProps } from '@navigation/routes';
 import { layout } from '@styles/layout';
@@ -21,6 +22,7 @@ export function DishDetailScreen({ route, navigation }: ScreenProps<'DishDetail'
   const { t } = useTranslation();
   const { dishId } = route.params;
   const query = useDishOverview(dishId);
+  const attempts = useDishAttempts(dishId);
   const hasDraft = useDrafts().some(({ target }) => target.dishId === dishId && !target.remakeId);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
@@ -41,7 +43,7 @@ export function DishDetailScreen({ route, navigation }: ScreenProps<'DishDetail'
             />
           </ScreenHeader>
           {overview.remakeCount > 0 ? (
-            <DishTimeline overview={overview} />
+            <DishTimeline overview={overview} attempts={attempts} />
           ) : (
             <>
               <View style={layout.gutter}>

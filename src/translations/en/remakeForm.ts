@@ -28,6 +28,7 @@ export const remakeForm = {
     pantryNote: 'What went in, and how much?',
     methodNote: 'Times, heat, what you did',
     vsLastNote: 'What changed on the plate?',
+    firstImpression: 'A first try: how did it turn out?',
   },
   pins: {
     title_one: 'Keep the pin?',

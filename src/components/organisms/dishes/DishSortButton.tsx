@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconAction } from '@components/atomic/IconAction';
 import { ActionSheet } from '@components/dialogs/ActionSheet';
 import { DISH_SORT_ORDERS, type DishSortOrder } from '@domain/dishList';
-import { useSaveDishSortOrder } from '@hooks/useDishList';
+import { useDishList, useSaveDishSortOrder } from '@hooks/useDishList';
 
 const ICONS = {
   lastCooked: 'clock-outline',
@@ -16,10 +16,15 @@ interface DishSortButtonProps {
   sortOrder: DishSortOrder;
 }
 
-export function DishSortButton({ sortOrder }: DishSortButtonProps): ReactElement {
+export function DishSortButton({ sortOrder }: DishSortButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const saveSortOrder = useSaveDishSortOrder();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const dishes = useDishList({ searchText: '', sortOrder });
+
+  if (!dishes.data?.length) {
+    return null;
+  }
   return (
     <>
       <IconAction icon='sort' label={t('dishes.sort')} onPress={() => setIsSheetOpen(true)} />

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,7 +12,6 @@ import { ErrorNotice } from '@components/molecules/ErrorNotice';
 import type { DishOverview } from '@domain/dishList';
 import type { Attempt } from '@domain/entities';
 import { fetchNextPage } from '@hooks/paging';
-import { useDishAttempts } from '@hooks/useRemake';
 import { GUTTER, SPACING } from '@styles/metrics';
 
 import { DishHeading } from './DishHeading';
@@ -20,13 +20,13 @@ import { TimelineRow } from './TimelineRow';
 
 interface DishTimelineProps {
   overview: DishOverview;
+  attempts: UseInfiniteQueryResult<Attempt[]>;
 }
 
-export function DishTimeline({ overview }: DishTimelineProps): ReactElement {
+export function DishTimeline({ overview, attempts }: DishTimelineProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { dish, firstAttempt, latestAttempt } = overview;
-  const attempts = useDishAttempts(dish.id);
   const [menuAttempt, setMenuAttempt] = useState<Attempt | null>(null);
 
   return (

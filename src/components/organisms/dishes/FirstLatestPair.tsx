@@ -56,7 +56,8 @@ export function FirstLatestPair({ first, latest }: FirstLatestPairProps): ReactE
 
 const styles = StyleSheet.create({
   pair: {
-    aspectRatio: 1.85,
+    // Square panes, which a photo of any shape fills at its default alignment.
+    aspectRatio: 2.02,
     flexDirection: 'row',
     alignItems: 'center',
     gap: PANE_GAP,

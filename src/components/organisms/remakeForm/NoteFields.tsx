@@ -12,9 +12,10 @@ interface NoteFieldsProps {
   control: RemakeFormApi['control'];
   /** The attempt that the notes were prefilled from. */
   source: Attempt | null;
+  isOnlyAttempt: boolean;
 }
 
-export function NoteFields({ control, source }: NoteFieldsProps): ReactElement {
+export function NoteFields({ control, source, isOnlyAttempt }: NoteFieldsProps): ReactElement {
   const { t } = useTranslation();
   const [pantryNote, methodNote] = useWatch({ control, name: ['pantryNote', 'methodNote'] });
   const prefilledFields = listPrefilledFields({ pantryNote, methodNote }, source);
@@ -26,7 +27,9 @@ export function NoteFields({ control, source }: NoteFieldsProps): ReactElement {
           control={control}
           name={field}
           label={t(`common.notes.${field}`)}
-          placeholder={t(`remakeForm.placeholders.${field}`)}
+          placeholder={t(
+            `remakeForm.placeholders.${isOnlyAttempt && field === 'vsLastNote' ? 'firstImpression' : field}`
+          )}
           hint={
             source?.[field] && prefilledFields.includes(field)
               ? t('remakeForm.prefilledFrom', { attemptNumber: source.attemptNumber })

@@ -57,7 +57,11 @@ export function RemakeFields({
         lastNightDate={state.lastNightDate}
         onAccept={setCookedOn}
       />
-      <NoteFields control={control} source={state.remake ? null : reference} />
+      <NoteFields
+        control={control}
+        source={state.remake ? null : reference}
+        isOnlyAttempt={!state.hasOtherAttempts}
+      />
     </>
   );
 }
