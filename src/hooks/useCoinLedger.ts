@@ -14,6 +14,7 @@ export interface CoinLedger {
   /** The last known values until the server answers; null when it never has. */
   balance: number | null;
   entries: LedgerEntry[] | null;
+  isLoading: boolean;
   query: UseInfiniteQueryResult<LedgerPage[]>;
 }
 
@@ -27,16 +28,17 @@ export function useCoinLedger(): CoinLedger {
     select: data => data.pages,
     staleTime: 0,
   });
-  const cachedPage = useQuery({
+  const cache = useQuery({
     queryKey: ['coins', 'cachedLedger'],
     queryFn: () => loadCachedLedger(kitchen),
     staleTime: 0,
-  }).data;
+  });
 
-  const pages = query.data ?? (cachedPage ? [cachedPage] : null);
+  const pages = query.data ?? (cache.data ? [cache.data] : null);
   return {
     balance: pages?.[0]?.balance ?? null,
     entries: pages?.flatMap(page => page.entries) ?? null,
+    isLoading: !pages && (query.isPending || cache.isPending),
     query,
   };
 }

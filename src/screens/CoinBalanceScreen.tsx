@@ -16,12 +16,12 @@ import { RADII, SPACING } from '@styles/metrics';
 export function CoinBalanceScreen(): ReactElement {
   const { t } = useTranslation();
   const ledger = useCoinLedger();
-  const { balance, query } = ledger;
+  const { balance, isLoading, query } = ledger;
   return (
     <Screen>
       <ScreenHeader title={t('coins.title')} />
       <ScrollView tabIndex={0} contentContainerStyle={layout.scrollContent}>
-        {balance === null && query.isPending ? (
+        {isLoading ? (
           <Skeleton style={styles.balanceSkeleton} />
         ) : (
           <BalanceCard balance={balance} isCurrent={!query.isError} />

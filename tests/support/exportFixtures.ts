@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { fetchLedgerPage } from '@services/coins/ledgerService';
+import { requestCompletion } from '@services/exports/exportPayments';
 import { finishExport, storeExport } from '@services/exports/exportPipeline';
 import { createDish } from '@services/log/dishService';
 import { createRemake, updateRemake } from '@services/log/remakeService';
@@ -65,4 +66,11 @@ export async function spendWithoutRecord(kitchen, type: string) {
   const body = { exportId: randomUUID(), type, sourceId: randomUUID() };
   await kitchen.api.POST('/exports/spend', { body });
   return body.exportId;
+}
+
+/** Lowers the balance by the cost of each export type in `types`. */
+export async function completeSpends(kitchen, types: string[]) {
+  for (const type of types) {
+    await requestCompletion(kitchen, await spendWithoutRecord(kitchen, type));
+  }
 }

@@ -40,7 +40,7 @@ export async function requestRefund(kitchen: KitchenContext, exportId: string): 
 
 /** Lists the open spends that this phone cannot finish, as after a reinstall or a lost phone. */
 export async function listUnrecordedSpends(kitchen: KitchenContext): Promise<SpentExport[]> {
-  const spends = await unwrapResponse(
+  const { items: spends } = await unwrapResponse(
     kitchen.api.GET('/exports', { params: { query: { status: 'spent' } } })
   );
   // Read second: a record precedes its spend, so an export that starts meanwhile is not listed.

@@ -11,6 +11,7 @@ export const coins = {
     buyLabel: '{{coinCount}} coins, {{price}}',
     pending: 'Pending',
     unavailable: 'Unavailable',
+    storeUnavailable: 'The store isn’t available right now.',
     offline: 'Adding coins needs a connection.',
   },
 

@@ -62,14 +62,12 @@ export const exportFiles = {
 
   list: {
     title: 'My exports',
-    hint: 'These files are on this phone. Sharing them again is free, offline too.',
+    hint: 'Kept on this phone. Share them again free, even offline.',
     emptyTitle: 'No exports yet',
     emptyMessage:
       'Export from Twin Frame, a dish or your week board. The files wait here to be shared again, free.',
     openDishes: 'Go to Dishes',
     details: '{{type}} · {{date}}',
-    pdf: 'PDF',
-    image: 'JPEG',
     share: 'Share',
     shareLabel: 'Share {{fileName}}',
     finishLabel: 'Finish {{fileName}}',

@@ -17,16 +17,18 @@ interface LedgerHistoryProps {
   ledger: CoinLedger;
 }
 
-export function LedgerHistory({ ledger: { entries, query } }: LedgerHistoryProps): ReactElement {
+export function LedgerHistory({
+  ledger: { entries, isLoading, query },
+}: LedgerHistoryProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const loadNextPage = () => void query.fetchNextPage();
   return (
     <>
-      {!entries && !isOnline && (
+      {!entries && !isLoading && !isOnline && (
         <InlineNotice icon='history' message={t('coins.history.offline')} />
       )}
-      {!entries && isOnline && query.isPending && <Skeleton style={styles.skeleton} />}
+      {isLoading && <Skeleton style={styles.skeleton} />}
       {entries && (
         <Card role='list' aria-label={t('coins.history.title')} style={styles.card}>
           {entries.map(entry => (

@@ -37,7 +37,7 @@ export function PackGrid(): ReactElement {
       <InlineNotice
         tone='warning'
         icon='store-off-outline'
-        message={t('errors.store_unavailable')}
+        message={t('coins.packs.storeUnavailable')}
         action={{ label: t('common.retry'), onPress: reloadPacks }}
       />
     ) : null;

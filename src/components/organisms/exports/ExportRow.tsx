@@ -10,7 +10,7 @@ import { IconAction } from '@components/atomic/IconAction';
 import { Tag } from '@components/atomic/Tag';
 import { Touchable } from '@components/atomic/Touchable';
 import { toCalendarDate } from '@domain/calendarDates';
-import { isPdfExport, type ExportRecord } from '@domain/exports';
+import type { ExportRecord } from '@domain/exports';
 import { getPaneSize } from '@domain/geometry';
 import { useExportThumbnailUri } from '@hooks/useExports';
 import { useToday } from '@hooks/useToday';
@@ -68,18 +68,25 @@ export function ExportRow({
         </View>
         <View style={styles.text}>
           <AppText variant='titleMedium' numberOfLines={2}>
-            {fileName.replace(/\.\w+$/, '')}
+            {record.title}
           </AppText>
-          <AppText variant='bodySmall' color='onSurfaceVariant'>
-            {details}
-          </AppText>
+          <AppText variant='bodySmall'>{details}</AppText>
           {isCompleted ? (
-            <Tag label={t(`exportFiles.list.${isPdfExport(request.type) ? 'pdf' : 'image'}`)} />
+            <AppText
+              variant='bodySmall'
+              color='onSurfaceVariant'
+              numberOfLines={1}
+              ellipsizeMode='middle'
+            >
+              {fileName}
+            </AppText>
           ) : (
-            <Tag
-              tone='secondary'
-              label={t(`exportFiles.list.${status === 'refunding' ? 'refunding' : 'unfinished'}`)}
-            />
+            <View style={layout.row}>
+              <Tag
+                tone='secondary'
+                label={t(`exportFiles.list.${status === 'refunding' ? 'refunding' : 'unfinished'}`)}
+              />
+            </View>
           )}
         </View>
         {isBusy ? (
@@ -107,5 +114,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.small,
     overflow: 'hidden',
   },
-  text: { flex: 1, alignItems: 'flex-start', gap: SPACING.xs },
+  text: { flex: 1, gap: 2 },
 });
