@@ -14,7 +14,7 @@ import type { SnapshotPages } from './useSnapshotList';
 
 export type { ReportReason };
 
-/** A mutation whose success takes the snapshot out of the loaded lists at once. */
+/** A mutation whose success takes the snapshot out of the list on screen at once. */
 function useSnapshotRemoval<Variables = void>(
   snapshotId: string,
   successMessage: string,
@@ -35,7 +35,7 @@ function useSnapshotRemoval<Variables = void>(
     meta: { showsErrorInline: true },
     onSuccess() {
       queryClient.setQueriesData<SnapshotPages>(
-        { queryKey: ['plaza'] },
+        { queryKey: ['plaza'], type: 'active' },
         data => data && removeSnapshot(data)
       );
       showSnackbar({ text: successMessage });

@@ -1,4 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -12,13 +14,20 @@ import {
   type SnapshotOverlay,
 } from '@components/organisms/plaza/SnapshotOverlays';
 import { Screen } from '@components/templates/Screen';
-import { useSnapshotList } from '@hooks/useSnapshotList';
+import { useSnapshotList, type Snapshot } from '@hooks/useSnapshotList';
 import { RADII } from '@styles/metrics';
 
 export function PlazaScreen(): ReactElement {
   const { t } = useTranslation();
   const list = useSnapshotList('feed');
   const [overlay, setOverlay] = useState<SnapshotOverlay | null>(null);
+  const listRef = useRef<FlashListRef<Snapshot>>(null);
+  useScrollToTop(listRef);
+
+  function showNewestPosts(): void {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    list.refresh();
+  }
 
   return (
     <Screen extendsToBottom>
@@ -27,10 +36,11 @@ export function PlazaScreen(): ReactElement {
           icon='refresh'
           label={t('plaza.refresh')}
           isDisabled={list.isRefreshing}
-          onPress={list.refresh}
+          onPress={showNewestPosts}
         />
       </TabHeader>
       <SnapshotList
+        ref={listRef}
         list={list}
         skeleton={
           <>

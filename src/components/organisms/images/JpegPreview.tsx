@@ -31,42 +31,39 @@ export function JpegPreview({ preview, aspectRatio, label }: JpegPreviewProps): 
     return <ErrorNotice error={preview.error} onRetry={() => void preview.refetch()} />;
   }
 
+  const maxWidth = windowHeight * MAX_WINDOW_HEIGHT_FRACTION * aspectRatio;
   const frame = {
     aspectRatio,
-    maxWidth: windowHeight * MAX_WINDOW_HEIGHT_FRACTION * aspectRatio,
     backgroundColor: colors.surfaceVariant,
     borderColor: colors.outlineVariant,
   };
   return (
-    <View style={[styles.frame, frame]}>
-      {preview.data ? (
-        <View accessible role='img' aria-label={label} style={layout.fill}>
-          <Image source={preview.data.uri} cachePolicy='none' alt='' style={layout.fill} />
-        </View>
-      ) : (
-        <View
-          accessible
-          role='progressbar'
-          aria-label={t('images.rendering')}
-          style={styles.progress}
-        >
-          <ActivityIndicator color={colors.primary} aria-hidden />
-          <AppText variant='bodySmall' color='onSurfaceVariant'>
-            {t('images.rendering')}
-          </AppText>
-        </View>
-      )}
+    // Yoga applies `aspectRatio` before `maxWidth`, so they go on separate views.
+    <View style={[layout.column, { maxWidth }]}>
+      <View style={[styles.frame, frame]}>
+        {preview.data ? (
+          <View accessible role='img' aria-label={label} style={layout.fill}>
+            <Image source={preview.data.uri} cachePolicy='none' alt='' style={layout.fill} />
+          </View>
+        ) : (
+          <View
+            accessible
+            role='progressbar'
+            aria-label={t('images.rendering')}
+            style={styles.progress}
+          >
+            <ActivityIndicator color={colors.primary} aria-hidden />
+            <AppText variant='bodySmall' color='onSurfaceVariant'>
+              {t('images.rendering')}
+            </AppText>
+          </View>
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    width: '100%',
-    alignSelf: 'center',
-    borderRadius: RADII.small,
-    borderWidth: 1,
-    overflow: 'hidden',
-  },
+  frame: { width: '100%', borderRadius: RADII.small, borderWidth: 1, overflow: 'hidden' },
   progress: { ...layout.center, flex: 1, gap: SPACING.sm },
 });

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText } from '@components/atomic/AppText';
 import { PillButton } from '@components/atomic/PillButton';
@@ -44,6 +45,7 @@ export function PostForm({
   const { t } = useTranslation();
   const adapters = useAdapters();
   const isOnline = useIsOnline();
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const preview = useCompositePreview(comparison);
   const saveCaption = useSaveCaptionDraft(comparison.remake.id);
   const acceptRules = useAcceptPlazaRules();
@@ -68,7 +70,8 @@ export function PostForm({
 
   return (
     <>
-      <CompositePreview comparison={comparison} />
+      {/* With the preview, the keyboard would cover the caption and the button. */}
+      {!isKeyboardVisible && <CompositePreview comparison={comparison} />}
       <FormTextField
         control={control}
         name='caption'

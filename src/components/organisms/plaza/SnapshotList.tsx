@@ -1,6 +1,6 @@
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
@@ -18,6 +18,7 @@ import { useAppTheme } from '@styles/theme';
 import { SnapshotListFooter } from './SnapshotListFooter';
 
 interface SnapshotListProps {
+  ref?: Ref<FlashListRef<Snapshot>>;
   list: SnapshotListState;
   skeleton: ReactNode;
   emptyTitle: string;
@@ -29,6 +30,7 @@ interface SnapshotListProps {
 
 /** A paged list of posts, with its loading, offline, error and empty states. */
 export function SnapshotList({
+  ref,
   list,
   skeleton,
   emptyTitle,
@@ -39,10 +41,8 @@ export function SnapshotList({
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const navigation = useNavigation();
-  const listRef = useRef<FlashListRef<Snapshot>>(null);
   const { query, snapshots, isOffline, isRefreshing, refresh } = list;
   const retry = { label: t('common.retry'), onPress: refresh };
-  useScrollToTop(listRef);
 
   if (query.isPending) {
     return <LoadingState>{skeleton}</LoadingState>;
@@ -96,7 +96,7 @@ export function SnapshotList({
         </View>
       )}
       <FlashList
-        ref={listRef}
+        ref={ref}
         data={snapshots}
         keyExtractor={snapshot => snapshot.id}
         renderItem={({ item }) => <View style={styles.item}>{renderSnapshot(item)}</View>}
