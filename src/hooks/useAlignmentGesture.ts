@@ -10,6 +10,7 @@ import {
 } from '@domain/geometry';
 
 import type { LiveValue } from './useLiveValue';
+import { useTouchCentroid } from './useTouchCentroid';
 
 /** Drag, pinch and twist, over a pane that shows the whole frame. */
 export function useAlignmentGesture(
@@ -17,6 +18,8 @@ export function useAlignmentGesture(
   photo: Size,
   paneWidth: number
 ): ComposedGesture {
+  const { centroid, trackTouches } = useTouchCentroid();
+
   function handleEnd(): void {
     'worklet';
     scheduleOnRN(settle, live.get());
@@ -37,20 +40,21 @@ export function useAlignmentGesture(
     .onEnd(handleEnd);
 
   const pinch = Gesture.Pinch()
-    .onChange(({ scaleChange, focalX, focalY }) => {
+    .onTouchesMove(trackTouches)
+    .onChange(({ scaleChange }) => {
       'worklet';
       const alignment = live.get();
-      const pivot = convertPixelsToPane({ x: focalX, y: focalY }, paneWidth);
+      const pivot = convertPixelsToPane(centroid.get(), paneWidth);
       const scale = alignment.scale * scaleChange;
       live.set(pivotAlignment({ photo, alignment }, { scale }, pivot));
     })
     .onEnd(handleEnd);
 
   const rotation = Gesture.Rotation()
-    .onChange(({ rotationChange, anchorX, anchorY }) => {
+    .onChange(({ rotationChange }) => {
       'worklet';
       const alignment = live.get();
-      const pivot = convertPixelsToPane({ x: anchorX, y: anchorY }, paneWidth);
+      const pivot = convertPixelsToPane(centroid.get(), paneWidth);
       const rotationRadians = alignment.rotationRadians + rotationChange;
       live.set(pivotAlignment({ photo, alignment }, { rotationRadians }, pivot));
     })

@@ -4,6 +4,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { convertPixelsToPane, moveCrop, resizeCrop, type Crop } from '@domain/geometry';
 
 import type { LiveValue } from './useLiveValue';
+import { useTouchCentroid } from './useTouchCentroid';
 
 interface CropGestureOptions {
   /** The gesture's view is one pane, or two side by side. */
@@ -17,13 +18,14 @@ export function useCropGesture(
   { live, settle }: LiveValue<Crop>,
   { paneWidth, isPanEnabled }: CropGestureOptions
 ): ComposedGesture {
+  const { centroid, trackTouches } = useTouchCentroid();
+
   function handleEnd(): void {
     'worklet';
     scheduleOnRN(settle, live.get());
   }
 
   const pan = Gesture.Pan()
-    .withTestId('crop-pan')
     .enabled(isPanEnabled)
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
@@ -36,10 +38,12 @@ export function useCropGesture(
 
   const pinch = Gesture.Pinch()
     .withTestId('crop-pinch')
-    .onChange(({ scaleChange, focalX, focalY }) => {
+    .onTouchesMove(trackTouches)
+    .onChange(({ scaleChange }) => {
       'worklet';
       const crop = live.get();
-      const anchor = convertPixelsToPane({ x: focalX % paneWidth, y: focalY }, paneWidth);
+      const { x, y } = centroid.get();
+      const anchor = convertPixelsToPane({ x: x % paneWidth, y }, paneWidth);
       live.set(resizeCrop(crop, crop.w / scaleChange, anchor));
     })
     .onEnd(handleEnd);

@@ -40,7 +40,6 @@ export function PinCanvas({ editor, source, crop, ghosts, width }: PinCanvasProp
   const selectedGhost = ghosts.find(ghost => ghost.id === selectedGhostId);
 
   const tap = Gesture.Tap()
-    .withTestId('pin-canvas-tap')
     .runOnJS(true)
     .onStart(pixels => {
       if (selectedGhost) {

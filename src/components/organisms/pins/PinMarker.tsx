@@ -92,7 +92,7 @@ export function PinMarker({
   // A gesture attaches to one view, so the dot and the label each get their own.
   function createGesture(target: 'dot' | 'label'): ComposedGesture {
     const drag = Gesture.Pan()
-      .withTestId(`pin-${pin.id}-${target}`)
+      .withTestId(`${onMove ? 'drag' : 'fixed'}-${pin.id}-${target}`)
       .enabled(onMove !== undefined)
       .minDistance(MIN_DRAG_DISTANCE)
       .onChange(({ changeX, changeY }) => {

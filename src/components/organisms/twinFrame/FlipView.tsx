@@ -23,7 +23,6 @@ export function FlipView({ referencePane, remakePane }: FlipViewProps): ReactEle
   const isHeld = useSharedValue(false);
 
   const hold = Gesture.LongPress()
-    .withTestId('flip-hold')
     .minDuration(HOLD_DELAY_MS)
     .onStart(() => {
       'worklet';

@@ -24,7 +24,7 @@ export function NoteDiffCard({ remake, reference }: NoteDiffCardProps): ReactEle
   const describeLine = (line: DiffLine) =>
     line
       .map(({ text, change }) =>
-        change === 'same' ? text : t(`twinFrame.${change}Text`, { text })
+        change === 'same' ? text.trim() : t(`twinFrame.${change}Text`, { text })
       )
       .join(', ');
 
