@@ -34,10 +34,7 @@ export function useStartup(): UseQueryResult<null> {
     }
   }, [startup.isPending]);
 
-  useEffect(
-    () => (startup.isSuccess ? signInLinks.listen() : undefined),
-    [startup.isSuccess, signInLinks]
-  );
+  useEffect(() => signInLinks.listen(), [signInLinks]);
 
   return startup;
 }

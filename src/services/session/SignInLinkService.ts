@@ -13,7 +13,7 @@ export type SignInLinkState =
 
 export interface SignInLinkService {
   store: StoreApi<SignInLinkState>;
-  /** Handles the launch URL and later ones. The session must have started. */
+  /** Handles the launch URL and later ones. */
   listen(): Unsubscribe;
   redeemToken(token: string): Promise<void>;
   /** Accepts the `otherAccount` state's link. */
@@ -30,6 +30,8 @@ export function createSignInLinkService(
   async function redeemToken(token: string): Promise<void> {
     store.setState({ status: 'verifying' }, true);
     try {
+      // A link can arrive during startup, before the stored session is open.
+      await session.start();
       const credentials = await requestCredentials(adapters, { token });
       const { kitchen } = session.store.getState();
       if (kitchen && kitchen.id !== credentials.kitchenId) {
