@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AccountSwitchDialog } from '@components/dialogs/AccountSwitchDialog';
 import { SyncConflictDialog } from '@components/dialogs/SyncConflictDialog';
+import { SyncNoticeDialog } from '@components/dialogs/SyncNoticeDialog';
 import { TrackingConsentPrompt } from '@components/dialogs/TrackingConsentPrompt';
 import { CoinRecovery } from '@components/organisms/coins/CoinRecovery';
 import { CrashFallback } from '@components/templates/CrashFallback';
@@ -35,6 +36,7 @@ export function RootNavigator(): ReactElement | null {
         <StackNavigator isSignedIn />
         <AccountSwitchDialog />
         <SyncConflictDialog />
+        <SyncNoticeDialog />
         <TrackingConsentPrompt />
         <CoinRecovery />
       </NavigationHost>
