@@ -12,13 +12,18 @@ export function useMediaUri(fileName: string | null): string | null {
     sync.mediaStore,
     downloads => fileName !== null && downloads.missingFileNames.has(fileName)
   );
+  // A dependency of the effect, so that the file goes first again when the downloads are retried.
+  const hasFailure = useStore(
+    sync.mediaStore,
+    downloads => isMissing && downloads.errorCode !== null
+  );
 
   useEffect(() => {
     if (fileName !== null && isMissing) {
       // A failed download stays in sync's queue, and the Backup screen reports it.
       void Promise.allSettled([sync.downloadMediaFile(fileName)]);
     }
-  }, [sync, fileName, isMissing]);
+  }, [sync, fileName, isMissing, hasFailure]);
 
   return fileName === null || isMissing ? null : adapters.files.getUri(getMediaPath(id, fileName));
 }

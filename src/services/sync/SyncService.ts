@@ -55,6 +55,9 @@ export async function createSyncService(
       return;
     }
     status.store.setState({ isSyncing: true });
+    if (isRetry) {
+      downloader.clearFailure();
+    }
     try {
       await mediaCleanup;
       await status.finishPass(await runPass(context, isRetry));
@@ -68,7 +71,7 @@ export async function createSyncService(
     } else {
       retryTimer.schedule();
     }
-    downloader.resume({ isRetry });
+    downloader.resume();
   }
 
   function synchronize(): Promise<void> {

@@ -28,8 +28,9 @@ export interface MediaDownloads extends DownloadStatus {
 export interface MediaDownloader {
   store: StoreApi<MediaDownloads>;
   addMissingFiles(files: MediaFile[]): void;
-  /** Starts the background downloads. After a failure, only a retry does. */
-  resume(options: { isRetry: boolean }): void;
+  /** Starts the background downloads, unless a failure still waits for its retry. */
+  resume(): void;
+  clearFailure(): void;
   /** Downloads the file ahead of the others. */
   requestFile(fileName: string): Promise<void>;
   /** Call after aborting the signal. */
@@ -48,7 +49,10 @@ export async function createMediaDownloader(
     errorCode: null,
   }));
   const queue = createDownloadQueue(download);
-  const retryTimer = createRetryTimer(RETRY_DELAYS_MS, () => resume({ isRetry: true }));
+  const retryTimer = createRetryTimer(RETRY_DELAYS_MS, () => {
+    clearFailure();
+    resume();
+  });
 
   function addMissingFiles(files: MediaFile[]): void {
     if (files.length > 0) {
@@ -95,11 +99,14 @@ export async function createMediaDownloader(
     }
   }
 
-  function resume({ isRetry }: { isRetry: boolean }): void {
-    if (!isRetry && store.getState().errorCode !== null) {
+  function clearFailure(): void {
+    store.setState({ errorCode: null });
+  }
+
+  function resume(): void {
+    if (store.getState().errorCode !== null) {
       return;
     }
-    store.setState({ errorCode: null });
     const newestFirst = [...missingFiles].reverse();
     const thumbnails = newestFirst.filter(([, kind]) => kind === 'thumbnail');
     const otherFiles = newestFirst.filter(([, kind]) => kind !== 'thumbnail');
@@ -127,6 +134,7 @@ export async function createMediaDownloader(
     store,
     addMissingFiles,
     resume,
+    clearFailure,
     requestFile,
     async drain() {
       await queue.close();

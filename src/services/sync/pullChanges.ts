@@ -11,7 +11,7 @@ type SyncPage = ApiSchemas['SyncPage'];
 /** Discards `page`, whose `since` belongs to the old epoch, and rewinds the cursor. */
 async function startEpoch(context: SyncContext, cursor: SyncCursor, page: SyncPage): Promise<void> {
   await context.database.write(async executor => {
-    await resetForRestoredServer(executor, 0);
+    await resetForRestoredServer(executor, page.restoredRevision);
     await writeSetting(executor, SYNC_CURSOR, { ...cursor, revision: 0, epoch: page.syncEpoch });
   });
   context.reportProgress(true);
