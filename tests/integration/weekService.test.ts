@@ -3,9 +3,14 @@ import { deleteRemake } from '@services/log/remakeService';
 import { loadWeek } from '@services/log/weekService';
 
 import { createTestPhone } from '../support/createTestPhone';
-import { logRemake } from '../support/logRemake';
+import { addDish, addRemake } from '../support/logRecords';
 
 const MONDAY = '2026-12-28';
+
+async function addNamedRemake(kitchen, dishName, cookedOn) {
+  const dish = await addDish(kitchen, dishName);
+  await addRemake(kitchen, { dishId: dish.id, cookedOn });
+}
 
 async function loadDishNamesByDay(kitchen) {
   const days = await loadWeek(kitchen, MONDAY);
@@ -16,7 +21,7 @@ describe('loadWeek', () => {
   it('holds the remakes from Monday to Sunday across New Year, and no others', async () => {
     const { kitchen } = await createTestPhone();
     for (const cookedOn of ['2026-12-27', '2026-12-28', '2026-12-31', '2027-01-03', '2027-01-04']) {
-      await logRemake(kitchen, { name: cookedOn, cookedOn });
+      await addNamedRemake(kitchen, cookedOn, cookedOn);
     }
 
     expect(await loadDishNamesByDay(kitchen)).toEqual([
@@ -33,16 +38,16 @@ describe('loadWeek', () => {
   it('orders a day’s remakes as they were logged', async () => {
     const { kitchen, device } = await createTestPhone();
     device.currentTime = new Date('2026-12-28T08:00:00Z');
-    await logRemake(kitchen, { name: 'Pancakes', cookedOn: MONDAY });
+    await addNamedRemake(kitchen, 'Pancakes', MONDAY);
     device.currentTime = new Date('2026-12-28T19:00:00Z');
-    await logRemake(kitchen, { name: 'Margherita', cookedOn: MONDAY });
+    await addNamedRemake(kitchen, 'Margherita', MONDAY);
 
     expect((await loadDishNamesByDay(kitchen))[0]).toEqual(['Pancakes', 'Margherita']);
   });
 
   it('leaves out a deleted remake', async () => {
     const { kitchen } = await createTestPhone();
-    const remake = await logRemake(kitchen, { cookedOn: MONDAY });
+    const remake = await addRemake(kitchen, { cookedOn: MONDAY });
 
     await deleteRemake(kitchen, remake.id);
 
@@ -51,7 +56,7 @@ describe('loadWeek', () => {
 
   it('leaves out the remakes of a deleted dish', async () => {
     const { kitchen } = await createTestPhone();
-    const remake = await logRemake(kitchen, { cookedOn: MONDAY });
+    const remake = await addRemake(kitchen, { cookedOn: MONDAY });
 
     await deleteDish(kitchen, remake.dishId);
 

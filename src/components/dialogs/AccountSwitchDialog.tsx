@@ -39,7 +39,7 @@ export function AccountSwitchDialog(): ReactElement | null {
       title={t('signIn.switchTitle')}
       message={t('signIn.switchMessage', {
         newEmail: link.credentials.email ?? t('signIn.appleAccount'),
-        currentEmail: kitchen.email || t('signIn.appleAccount'),
+        currentEmail: kitchen.email ?? t('signIn.appleAccount'),
       })}
       confirmLabel={t('signIn.switchConfirm')}
       cancelLabel={t('signIn.switchCancel')}

@@ -47,7 +47,7 @@ export function createSessionService(adapters: Adapters): SessionService {
     });
     const kitchen = await openKitchen({
       id: kitchenId,
-      email: email ?? '',
+      email,
       sessionToken,
       adapters,
       api,

@@ -24,7 +24,7 @@ export function AccountCard(): ReactElement {
           {t('settings.signedInAs')}
         </AppText>
         <AppText variant='labelLarge' selectable>
-          {email || t('settings.appleAccount')}
+          {email ?? t('settings.appleAccount')}
         </AppText>
       </View>
     </Card>
