@@ -6,6 +6,8 @@ import {
 } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { ApiError } from '@api/ApiError';
+import { AppError, type AppErrorCode } from '@domain/AppError';
 import type { ExportRequest, ExportStatus } from '@domain/exports';
 import type { Sheet } from '@rendering/sheets/sheetNodes';
 import { finishExport, storeExport, type ExportOutcome } from '@services/exports/exportPipeline';
@@ -22,6 +24,8 @@ export interface ExportRun {
   /** Stays at its value before the spend until the cook has the file or the coins. */
   balance: number | null;
   outcome: ExportOutcome | undefined;
+  /** Why the outcome is `cancelled`, where that is known. */
+  cancellationCode: ApiError['code'] | AppErrorCode;
   /** A failure before any spend. */
   error: Error | null;
   /** Continues the same export after an interruption. */
@@ -67,11 +71,16 @@ export function useExportRun(onCompleted: () => void): ExportRun {
     meta: { showsErrorInline: true },
   });
 
-  const status = records?.find(record => record.id === started?.exportId)?.status;
+  const record = records?.find(item => item.id === started?.exportId);
+  // After an interruption, the recovery may complete the export while its sheet is still open.
+  const outcome: ExportOutcome | undefined =
+    record?.status === 'completed' ? { status: 'completed', record } : run.data;
+  const cause = outcome?.status === 'cancelled' ? outcome.cause : null;
   return {
-    progress: run.isPending ? (status ?? 'stored') : null,
+    progress: run.isPending ? (record?.status ?? 'stored') : null,
     balance: started ? started.balance : currentBalance,
-    outcome: run.data,
+    outcome,
+    cancellationCode: cause instanceof ApiError || cause instanceof AppError ? cause.code : null,
     error: run.error,
     start: run.mutate,
   };

@@ -1,6 +1,7 @@
 import { toCalendarDate } from '@domain/calendarDates';
 
 import { createTestPhone } from '../support/createTestPhone';
+import { getButton } from '../support/e2e/logSteps';
 import { openPhone } from '../support/e2e/openPhone';
 import { openTwinFrame } from '../support/e2e/openTwinFrame';
 import {
@@ -12,7 +13,7 @@ import {
 import { readPdfPageTexts } from '../support/readPdf';
 
 function pressButton(page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).first().click();
+  return getButton(page, name).first().click();
 }
 
 /** Opens the sheet of an export of Margherita's latest remake. `kitchen` is a second phone's. */
@@ -62,6 +63,18 @@ it('says "Not enough coins" for a Week board sheet and keeps a balance of 8', as
   await pressButton(page.getByRole('dialog'), 'Coin pot');
   await page.getByRole('heading', { name: 'History' }).waitFor();
   await page.getByText('8 coins', { exact: true }).last().waitFor();
+});
+
+it('says "Not enough coins" when the server refuses a spend that the balance seemed to cover', async () => {
+  const { phone, page } = await openExportSheet('Twin Frame pair');
+  await phone.server.setFault('paymentRequired', '/exports/spend');
+
+  await pressButton(page, 'Export for 11 coins');
+
+  await page
+    .getByText('Not enough coins')
+    .waitFor()
+    .finally(() => phone.server.setFault('none'));
 });
 
 it('disables an export while offline', async () => {

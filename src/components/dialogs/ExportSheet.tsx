@@ -35,7 +35,7 @@ export function ExportSheet({ request: initialRequest, onClose }: ExportSheetPro
       <StripAttemptPicker
         dishId={request.dishId}
         selectedIds={request.remakeIds ?? content.attempts.map(attempt => attempt.id)}
-        isDisabled={isRunning || run.outcome?.status === 'interrupted'}
+        isDisabled={isRunning || (!!run.outcome && run.outcome.status !== 'cancelled')}
         onChange={remakeIds => setRequest({ ...request, remakeIds })}
       />
     );

@@ -28,6 +28,7 @@ export function ExportCheckout({ request, run, onClose }: ExportCheckoutProps): 
   const { balance, progress, outcome } = run;
   const cost = EXPORT_COSTS[request.type];
   const missingCoinCount = balance === null ? 0 : cost - balance;
+  const isBalanceTooLow = missingCoinCount > 0 || run.cancellationCode === 'insufficient_coins';
 
   function openCoinBalance(): void {
     onClose();
@@ -37,6 +38,9 @@ export function ExportCheckout({ request, run, onClose }: ExportCheckoutProps): 
   function getConfirmLabel(): string {
     if (progress) {
       return t(`exportFiles.progress.${progress}`);
+    }
+    if (outcome?.status === 'completed') {
+      return t('exportFiles.list.share');
     }
     return outcome?.status === 'interrupted'
       ? t('common.retry')
@@ -48,7 +52,7 @@ export function ExportCheckout({ request, run, onClose }: ExportCheckoutProps): 
       <ExportCostSummary cost={cost} balance={balance} />
       <ExportFailureNotice run={run} cost={cost} />
       {!isOnline && <InlineNotice icon='cloud-off-outline' message={t('exportFiles.offline')} />}
-      {isOnline && missingCoinCount > 0 ? (
+      {isOnline && isBalanceTooLow ? (
         <>
           <InlineNotice
             tone='warning'

@@ -13,7 +13,7 @@ interface ExportFailureNoticeProps {
 /** Says why the last run gave no file, and where the coins are. */
 export function ExportFailureNotice({ run, cost }: ExportFailureNoticeProps): ReactElement | null {
   const { t } = useTranslation();
-  const { outcome, error } = run;
+  const { outcome, cancellationCode, error } = run;
 
   if (error) {
     return <ErrorNotice error={error} />;
@@ -23,14 +23,10 @@ export function ExportFailureNotice({ run, cost }: ExportFailureNoticeProps): Re
     const message = t(`exportFiles.${key}`, { cost });
     return <InlineNotice tone='warning' icon='progress-clock' message={message} />;
   }
-  if (outcome?.status !== 'cancelled') {
+  // The checkout explains a refused spend.
+  if (outcome?.status !== 'cancelled' || cancellationCode === 'insufficient_coins') {
     return null;
   }
-  const code = outcome.cause instanceof Error && 'code' in outcome.cause && outcome.cause.code;
-  // The refreshed balance explains a refused spend.
-  if (code === 'insufficient_coins') {
-    return null;
-  }
-  const key = code === 'storage_full' ? 'refundedStorageFull' : 'refunded';
+  const key = cancellationCode === 'storage_full' ? 'refundedStorageFull' : 'refunded';
   return <ErrorNotice error={outcome.cause} message={t(`exportFiles.${key}`, { cost })} />;
 }

@@ -23,11 +23,11 @@ interface SheetPreviewProps {
 /** A PDF's first page, laid out at its printed size and scaled down. */
 export function SheetPreview({ source }: SheetPreviewProps): ReactElement {
   const { t } = useTranslation();
-  const window = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const { paper, root } = useSheetLayout(source);
 
-  const maxHeight = clamp(window.height - RESERVED_HEIGHT, MIN_PAGE_HEIGHT, MAX_PAGE_HEIGHT);
-  const scale = Math.min(maxHeight / paper.height, (window.width - 2 * GUTTER) / paper.width);
+  const maxHeight = clamp(windowSize.height - RESERVED_HEIGHT, MIN_PAGE_HEIGHT, MAX_PAGE_HEIGHT);
+  const scale = Math.min(maxHeight / paper.height, (windowSize.width - 2 * GUTTER) / paper.width);
   const { width, height, margin } = paper;
   const label = t('exportFiles.previewLabel', { type: t(`exportFiles.types.${source.type}`) });
   return (
