@@ -37,6 +37,6 @@ async function serveDirectory(directory: string) {
 /** Exports the dev entry and serves it, unless `PREVIEW_URL` names a running preview. */
 export async function ensurePreviewIsServed() {
   if (process.env.PREVIEW_URL) return;
-  await runExpo(['export', 'dev', '--platform', 'web', '--no-minify']);
+  await runExpo(['export', '--platform', 'web', '--no-minify', 'dev']);
   process.env.PREVIEW_URL = await serveDirectory(EXPORT_DIRECTORY);
 }

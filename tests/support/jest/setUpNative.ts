@@ -27,6 +27,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...require('@gorhom/bottom-sheet/mock'),
 }));
 
+// expo-audio throws at import without its native module; voice notes are tested end to end.
+jest.mock('expo-audio', () => ({ RecordingPresets: {} }));
+
 // FlashList measures native views, which have no size here.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
