@@ -36,7 +36,10 @@ beforeAll(async () => {
     path.join(REPOSITORY_DIRECTORY, 'node_modules'),
     path.join(projectDirectory, 'node_modules')
   );
-  await runExpo(['prebuild', projectDirectory, '--no-install'], RELEASE_VARIABLES);
+  await runExpo(['prebuild', '--no-install'], {
+    directory: projectDirectory,
+    variables: RELEASE_VARIABLES,
+  });
 });
 
 it('requests only the Android permissions that the features need', () => {
@@ -107,5 +110,5 @@ it.each(['apple', 'android'])('autolinks the billing module on %s', platform => 
 it('refuses to configure a release whose API address is not HTTPS', async () => {
   const variables = { ...RELEASE_VARIABLES, EXPO_PUBLIC_API_URL: 'http://api.example.com' };
 
-  await expect(runExpo(['config'], variables)).rejects.toThrow('EXPO_PUBLIC_API_URL');
+  await expect(runExpo(['config'], { variables })).rejects.toThrow('EXPO_PUBLIC_API_URL');
 });

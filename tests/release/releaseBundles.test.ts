@@ -12,7 +12,10 @@ function readOutputJson(file: string) {
 }
 
 beforeAll(
-  () => runExpo(['export', '-p', 'ios', '-p', 'android', '--source-maps'], RELEASE_VARIABLES),
+  () =>
+    runExpo(['export', '-p', 'ios', '-p', 'android', '--source-maps'], {
+      variables: RELEASE_VARIABLES,
+    }),
   EXPORT_TIMEOUT_MS
 );
 

@@ -26,9 +26,12 @@ export const RELEASE_VARIABLES = {
   EXPO_PUBLIC_CONTACT_EMAIL: 'support@example.com',
 };
 
-export function runExpo(expoArguments: string[], variables?: Record<string, string>) {
+export function runExpo(
+  expoArguments: string[],
+  { directory = REPOSITORY_DIRECTORY, variables = {} } = {}
+) {
   return promisify(execFile)(process.execPath, [EXPO_CLI_PATH, ...expoArguments], {
-    cwd: REPOSITORY_DIRECTORY,
+    cwd: directory,
     env: createExpoEnvironment(variables),
   });
 }

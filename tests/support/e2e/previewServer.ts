@@ -7,7 +7,7 @@ import path from 'node:path';
 import { REPOSITORY_DIRECTORY } from '../repositoryPaths';
 import { runExpo } from '../runExpo';
 
-const EXPORT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'dev/dist');
+const DEV_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'dev');
 
 const CONTENT_TYPES = {
   '.html': 'text/html; charset=utf-8',
@@ -37,6 +37,6 @@ async function serveDirectory(directory: string) {
 /** Exports the dev entry and serves it, unless `PREVIEW_URL` names a running preview. */
 export async function ensurePreviewIsServed() {
   if (process.env.PREVIEW_URL) return;
-  await runExpo(['export', '--platform', 'web', '--no-minify', 'dev']);
-  process.env.PREVIEW_URL = await serveDirectory(EXPORT_DIRECTORY);
+  await runExpo(['export', '--platform', 'web', '--no-minify'], { directory: DEV_DIRECTORY });
+  process.env.PREVIEW_URL = await serveDirectory(path.join(DEV_DIRECTORY, 'dist'));
 }
