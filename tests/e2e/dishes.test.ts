@@ -1,4 +1,5 @@
-import { addDish, chooseLibraryPhoto, getButton, getTextField } from '../support/e2e/logActions';
+import { chooseLibraryPhoto, getTextField } from '../support/e2e/formSteps';
+import { addDish, getButton } from '../support/e2e/logSteps';
 import { openGeneratedLog } from '../support/e2e/openGeneratedLog';
 import { openPhone } from '../support/e2e/openPhone';
 
@@ -15,7 +16,9 @@ it('shows an added dish as a card with 0 remakes', async () => {
   await phone.signIn();
   await page.getByRole('heading', { name: 'No dishes yet' }).waitFor();
 
-  await addDish(page, 'Charred leeks');
+  await getButton(page, 'Add dish').click();
+  await getTextField(page, 'Name').fill('Charred leeks');
+  await getButton(page, 'Save dish').click();
 
   const card = page.getByRole('button', { name: 'Charred leeks' });
   expect(await card.innerText()).toContain('0 remakes');
@@ -25,8 +28,7 @@ it('shows the cover of an edited dish on its card', async () => {
   const phone = await openPhone();
   const { page } = phone;
   await phone.signIn();
-  await addDish(page, 'Pancakes');
-  await page.getByRole('button', { name: 'Pancakes' }).click();
+  await addDish(phone, 'Pancakes');
 
   await getButton(page, 'Edit dish').click();
   await chooseLibraryPhoto(phone);

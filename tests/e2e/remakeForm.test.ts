@@ -1,10 +1,5 @@
-import {
-  addDish,
-  chooseLibraryPhoto,
-  getButton,
-  getTextField,
-  waitForTwinFrame,
-} from '../support/e2e/logActions';
+import { chooseLibraryPhoto, getTextField } from '../support/e2e/formSteps';
+import { addDish, getButton, getPane } from '../support/e2e/logSteps';
 import { openGeneratedLog } from '../support/e2e/openGeneratedLog';
 import { openPhone } from '../support/e2e/openPhone';
 import { getSamplePhotoPath } from '../support/repositoryPaths';
@@ -12,8 +7,7 @@ import { getSamplePhotoPath } from '../support/repositoryPaths';
 async function openFirstRemakeForm(options?) {
   const phone = await openPhone(options);
   await phone.signIn();
-  await addDish(phone.page, 'Pancakes');
-  await phone.page.getByRole('button', { name: 'Pancakes' }).click();
+  await addDish(phone, 'Pancakes');
   await getButton(phone.page, 'New remake').click();
   return phone;
 }
@@ -40,7 +34,7 @@ describe('the photo', () => {
 
     await chooseLibraryPhoto(phone);
     await getButton(page, 'Save remake').click();
-    await waitForTwinFrame(page);
+    await getPane(page, 'Remake').waitFor();
   });
 
   it.each([
@@ -69,7 +63,7 @@ describe('the photo', () => {
 
     await page.getByRole('img', { name: 'Chosen photo' }).waitFor();
     await getButton(page, 'Save and compare').click();
-    await waitForTwinFrame(page);
+    await getPane(page, 'Remake').waitFor();
   });
 
   it('asks about the pins when it is replaced', async () => {
@@ -82,7 +76,7 @@ describe('the photo', () => {
     await page.getByRole('dialog', { name: 'Keep the 3 pins?' }).waitFor();
     await getButton(page, 'Remove pins').click();
     await getButton(page, 'Save changes').click();
-    await waitForTwinFrame(page);
+    await getPane(page, 'Remake').waitFor();
     await getButton(page, 'Back').click();
 
     const row = page.getByRole('button', { name: /^Try 3/ });
@@ -148,9 +142,8 @@ describe('the date', () => {
     const phone = await openPhone({ timezoneId: 'UTC' });
     const { page } = phone;
     await phone.signIn();
-    await addDish(page, 'Pancakes');
+    await addDish(phone, 'Pancakes');
     await page.clock.setSystemTime('2026-07-18T00:30:00Z');
-    await page.getByRole('button', { name: 'Pancakes' }).click();
     await getButton(page, 'New remake').click();
 
     await getButton(page, 'Last night').click();
@@ -162,15 +155,14 @@ describe('the date', () => {
     const phone = await openPhone({ timezoneId: 'Asia/Tokyo' });
     const { page } = phone;
     const email = await phone.signIn();
-    await addDish(page, 'Pancakes');
+    await addDish(phone, 'Pancakes');
     await page.clock.setSystemTime('2026-07-25T03:00:00Z');
-    await page.getByRole('button', { name: 'Pancakes' }).click();
     await getButton(page, 'New remake').click();
     await getButton(page, /^Cooked on/).click();
     await getButton(page, '17 July 2026').click();
     await chooseLibraryPhoto(phone);
     await getButton(page, 'Save remake').click();
-    await waitForTwinFrame(page);
+    await getPane(page, 'Remake').waitFor();
 
     const otherPhone = await openPhone({ timezoneId: 'America/Los_Angeles' });
     await otherPhone.signIn(email);

@@ -1,6 +1,7 @@
 import { getMediaPath } from '@services/kitchenPaths';
 
-import { getButton, getTextField } from '../support/e2e/logActions';
+import { getTextField } from '../support/e2e/formSteps';
+import { getButton } from '../support/e2e/logSteps';
 import { openGeneratedLog } from '../support/e2e/openGeneratedLog';
 import { openPhone } from '../support/e2e/openPhone';
 import { scrollRemakeListTo } from '../support/e2e/scrollRemakeList';

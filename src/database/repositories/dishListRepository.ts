@@ -6,6 +6,7 @@ import { parseSearchTerms } from '@domain/search';
 
 import type { Executor } from '../Database';
 import { dishes, remakes } from '../schema/log';
+import { buildNameMatch, buildRemakeMatch } from '../searchConditions';
 import { mapDishRow } from './dishRepository';
 import { findAttempt, findAttemptsById } from './remakeRepository';
 
@@ -24,20 +25,20 @@ const thumbnailFileName = sql<string | null>`coalesce(
   (SELECT thumbnail_file_name FROM remakes WHERE remakes.id = dishes.latest_remake_id)
 )`;
 
-/** `instr` has no wildcards, so `%` and `_` in a term match only themselves. */
-function buildSearch(terms: string[]): { isNameMatch: SQL; matchedRemakeId: SQL<string | null> } {
-  const isInName = (term: string) => sql`instr(dishes.search_name, ${term})`;
-  const isInRemake = (term: string) => sql`(${isInName(term)} OR instr(search_text, ${term}))`;
-  const isNameMatch = and(...terms.map(isInName)) ?? sql`TRUE`;
-  return {
-    isNameMatch,
-    matchedRemakeId: sql`CASE WHEN NOT ${isNameMatch} THEN (
-      SELECT remakes.id FROM remakes
-      WHERE dish_id = dishes.id AND remakes.deletion_state IS NULL
-        AND ${and(...terms.map(isInRemake)) ?? sql`TRUE`}
-      ORDER BY cooked_on DESC, remakes.created_at DESC, remakes.id DESC LIMIT 1
-    ) END`,
-  };
+function buildDishMatch(terms: string[]): SQL {
+  // Reading the table in order takes half the time of visiting it dish by dish through an index.
+  return sql`(${buildNameMatch(terms)} OR dishes.id IN (
+    SELECT dish_id FROM remakes NOT INDEXED
+    WHERE remakes.deletion_state IS NULL AND ${buildRemakeMatch(terms)}
+  ))`;
+}
+
+function buildMatchedRemakeId(terms: string[]): SQL<string | null> {
+  return sql`CASE WHEN NOT ${buildNameMatch(terms)} THEN (
+    SELECT remakes.id FROM remakes
+    WHERE dish_id = dishes.id AND remakes.deletion_state IS NULL AND ${buildRemakeMatch(terms)}
+    ORDER BY cooked_on DESC, remakes.created_at DESC, remakes.id DESC LIMIT 1
+  ) END`;
 }
 
 /** In a search, dishes whose name matches come first. */
@@ -46,7 +47,16 @@ export async function listDishSummaries(
   { searchText, sortOrder }: DishFilter,
   page: { offset: number; limit: number }
 ): Promise<DishSummary[]> {
-  const { isNameMatch, matchedRemakeId } = buildSearch(parseSearchTerms(searchText));
+  const terms = parseSearchTerms(searchText);
+  const sortKeys = [sql`NOT ${buildNameMatch(terms)}`, ...SORT_KEYS[sortOrder], asc(dishes.id)];
+  // The page is chosen first, so that only its dishes have a thumbnail and a match looked up.
+  const pageIds = executor
+    .select({ id: dishes.id })
+    .from(dishes)
+    .where(and(isNull(dishes.deletionState), buildDishMatch(terms)))
+    .orderBy(...sortKeys)
+    .limit(page.limit)
+    .offset(page.offset);
   const rows = await executor
     .select({
       id: dishes.id,
@@ -54,20 +64,18 @@ export async function listDishSummaries(
       remakeCount: dishes.remakeCount,
       lastCookedOn: dishes.lastCookedOn,
       thumbnailFileName,
-      matchedRemakeId,
+      matchedRemakeId: buildMatchedRemakeId(terms),
     })
     .from(dishes)
-    .where(and(isNull(dishes.deletionState), sql`(${isNameMatch} OR ${matchedRemakeId} NOT NULL)`))
-    .orderBy(sql`NOT ${isNameMatch}`, ...SORT_KEYS[sortOrder], asc(dishes.id))
-    .limit(page.limit)
-    .offset(page.offset);
+    .where(inArray(dishes.id, pageIds))
+    .orderBy(...sortKeys);
   const attempts = await findAttemptsById(
     executor,
     rows.map(row => row.matchedRemakeId)
   );
-  return rows.map(({ matchedRemakeId: remakeId, ...summary }) => ({
+  return rows.map(({ matchedRemakeId, ...summary }) => ({
     ...summary,
-    matchedAttempt: (remakeId && attempts.get(remakeId)) || null,
+    matchedAttempt: attempts.get(matchedRemakeId ?? '') ?? null,
   }));
 }
 

@@ -1,23 +1,10 @@
-import { and, sql, type SQL } from 'drizzle-orm';
-
 import type { Comparison } from '@domain/entities';
 import { parseSearchTerms } from '@domain/search';
 
 import type { Executor } from '../Database';
+import { buildRemakeMatch } from '../searchConditions';
 import { findDishesById } from './dishListRepository';
 import { findAttemptsById, listAttempts, type AttemptQuery } from './remakeRepository';
-
-/** Each term must be in the remake's text or in its dish's name. */
-function buildSearchCondition(searchText: string): SQL | undefined {
-  return and(
-    ...parseSearchTerms(searchText).map(
-      term => sql`(
-        instr(remakes.search_text, ${term})
-        OR remakes.dish_id IN (SELECT id FROM dishes WHERE instr(search_name, ${term}))
-      )`
-    )
-  );
-}
 
 /** Lists the remakes of all dishes, newest first, each with its dish and its reference. */
 export async function listComparisons(
@@ -27,7 +14,7 @@ export async function listComparisons(
 ): Promise<Comparison[]> {
   const remakes = await listAttempts(executor, {
     ...page,
-    where: buildSearchCondition(searchText),
+    where: buildRemakeMatch(parseSearchTerms(searchText)),
   });
   const dishes = await findDishesById(
     executor,
