@@ -95,7 +95,7 @@ export const sync = {
         'Another phone added a remake that this one hadn’t seen when you deleted the dish, so nothing was deleted. You can delete it again if you still want to.',
     },
     remakesRecovered: {
-      title: 'Your new cooking is safe',
+      title: 'Your remakes are safe',
       message:
         '{{dishName}} was deleted on another phone. What you had added here since is kept in a new dish with the same name.',
     },
