@@ -67,7 +67,7 @@ export const exportFiles = {
     emptyMessage:
       'Export from Twin Frame, a dish or your week board. The files wait here to be shared again, free.',
     openDishes: 'Go to Dishes',
-    details: '{{type}} · {{date}}',
+    details: '{{date}} · {{fileName}}',
     share: 'Share',
     shareLabel: 'Share {{fileName}}',
     finishLabel: 'Finish {{fileName}}',

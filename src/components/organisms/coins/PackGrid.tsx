@@ -74,10 +74,10 @@ export function PackGrid(): ReactElement {
       {purchase.data?.status === 'cancelled' && (
         <InlineNotice message={t('coins.purchase.cancelled')} />
       )}
+      {purchaseState?.deliveryProblem && <DeliveryNotice problem={purchaseState.deliveryProblem} />}
       {pendingProductIds.length > 0 && (
         <InlineNotice tone='warning' icon='clock-outline' message={t('coins.purchase.pending')} />
       )}
-      {purchaseState?.deliveryProblem && <DeliveryNotice problem={purchaseState.deliveryProblem} />}
     </>
   );
 }

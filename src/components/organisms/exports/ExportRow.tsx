@@ -40,7 +40,7 @@ export function ExportRow({
   const { fileName, request, status } = record;
   const isCompleted = status === 'completed';
   const details = t('exportFiles.list.details', {
-    type: t(`exportFiles.types.${request.type}`),
+    fileName,
     date: formatDate(toCalendarDate(new Date(record.createdAt)), 'short', today),
   });
 
@@ -70,7 +70,7 @@ export function ExportRow({
           <AppText variant='titleMedium' numberOfLines={2}>
             {record.title}
           </AppText>
-          <AppText variant='bodySmall'>{details}</AppText>
+          <AppText variant='bodySmall'>{t(`exportFiles.types.${request.type}`)}</AppText>
           {isCompleted ? (
             <AppText
               variant='bodySmall'
@@ -78,7 +78,7 @@ export function ExportRow({
               numberOfLines={1}
               ellipsizeMode='middle'
             >
-              {fileName}
+              {details}
             </AppText>
           ) : (
             <View style={layout.row}>

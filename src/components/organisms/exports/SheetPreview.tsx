@@ -13,7 +13,7 @@ import { SheetNodeView } from './SheetNodeView';
 
 /** Leaves the cost and the button in view. */
 const RESERVED_HEIGHT = 440;
-const MIN_PAGE_HEIGHT = 150;
+const MIN_PAGE_HEIGHT = 190;
 const MAX_PAGE_HEIGHT = 520;
 
 interface SheetPreviewProps {
