@@ -1,6 +1,7 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ComponentProps, ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 
 import type { AppleSignIn } from '@adapters/system';
 
@@ -18,7 +19,7 @@ export function FakeAppleButton({
       onPress={onPress}
       style={({ pressed }) => [styles.button, { backgroundColor }, pressed && styles.pressed]}
     >
-      <Icon source='apple' size={22} color={color} />
+      <MaterialCommunityIcons name='apple' size={22} color={color} aria-hidden />
       <Text variant='labelLarge' style={[styles.label, { color }]}>
         {LABEL}
       </Text>
