@@ -14,6 +14,7 @@ export const exportFiles = {
   shareAgainHint: 'Share it again any time from My exports, free.',
   previewLabel: 'Preview of the {{type}}',
   formats: { a4: 'PDF · A4', letter: 'PDF · US Letter' },
+  formatWithMorePages: '{{format}} · continues on the next page',
   offline: 'Exports need a connection',
   notEnoughCoins: 'Not enough coins',
   missingCoins_one: 'This export needs 1 more coin.',
@@ -65,7 +66,7 @@ export const exportFiles = {
     hint: 'Kept on this phone. Share them again free, even offline.',
     emptyTitle: 'No exports yet',
     emptyMessage:
-      'Export from Twin Frame, a dish or your week board. The files wait here to be shared again, free.',
+      'Export from Twin Frame, a dish or your week board. Your files stay here to share again.',
     openDishes: 'Go to Dishes',
     details: '{{date}} · {{fileName}}',
     share: 'Share',

@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@components/atomic/AppText';
 import { clamp } from '@domain/geometry';
 import { useSheetLayout } from '@hooks/useExportRun';
+import { useMeasuredSize } from '@hooks/useMeasuredSize';
 import type { SheetSource } from '@services/exports/renderExport';
 import { GUTTER, SPACING } from '@styles/metrics';
 import { SHEET_COLORS } from '@styles/sheetStyles';
@@ -25,10 +26,13 @@ export function SheetPreview({ source }: SheetPreviewProps): ReactElement {
   const { t } = useTranslation();
   const windowSize = useWindowDimensions();
   const { paper, root } = useSheetLayout(source);
+  const [contentSize, handleContentLayout] = useMeasuredSize();
 
   const maxHeight = clamp(windowSize.height - RESERVED_HEIGHT, MIN_PAGE_HEIGHT, MAX_PAGE_HEIGHT);
   const scale = Math.min(maxHeight / paper.height, (windowSize.width - 2 * GUTTER) / paper.width);
   const { width, height, margin } = paper;
+  const hasMorePages = contentSize !== null && contentSize.height > height - 2 * margin;
+  const format = t(`exportFiles.formats.${paper.name}`);
   const label = t('exportFiles.previewLabel', { type: t(`exportFiles.types.${source.type}`) });
   return (
     <View style={styles.container}>
@@ -43,12 +47,15 @@ export function SheetPreview({ source }: SheetPreviewProps): ReactElement {
           style={[styles.page, { width, height, padding: margin, transform: [{ scale }] }]}
         >
           <View style={styles.printableArea}>
-            <SheetNodeView node={root} />
+            <View onLayout={handleContentLayout}>
+              <SheetNodeView node={root} />
+            </View>
+            {hasMorePages && <View style={styles.fade} />}
           </View>
         </View>
       </View>
       <AppText variant='bodySmall' color='onSurfaceVariant'>
-        {t(`exportFiles.formats.${paper.name}`)}
+        {hasMorePages ? t('exportFiles.formatWithMorePages', { format }) : format}
       </AppText>
     </View>
   );
@@ -64,4 +71,13 @@ const styles = StyleSheet.create({
   },
   page: { position: 'absolute', top: 0, left: 0, transformOrigin: 'left top' },
   printableArea: { flex: 1, overflow: 'hidden' },
+  // The preview does not paginate, so its cut fades out instead of showing half a photo.
+  fade: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: 1,
+    boxShadow: `0 0 48px 56px ${SHEET_COLORS.paper}`,
+  },
 });
