@@ -1,4 +1,5 @@
 import { createApiClient } from '@api/ApiClient';
+import { createJobQueue } from '@domain/jobQueue';
 import { loadAccount } from '@services/accountService';
 import { PLAZA_COMPOSITE_OPTIONS, renderCompositeJpeg } from '@services/imageService';
 import type { Kitchen } from '@services/Kitchen';
@@ -48,6 +49,9 @@ const POSTS_BY_EMAIL: Record<string, SamplePost[]> = {
   ],
 };
 
+/** Two overlapping runs would each find a post missing. */
+const enqueueJob = createJobQueue();
+
 /** Returns `kitchen` with the API session of `email`: the same log and photos, another author. */
 async function createAuthor(kitchen: Kitchen, email: string): Promise<Kitchen> {
   const { adapters } = kitchen;
@@ -74,9 +78,11 @@ async function addMissingPosts(author: Kitchen, samples: SamplePost[]): Promise<
 }
 
 /** Posts the sample kitchen's remakes, as its cook and as three other test logins, once each. */
-export async function addSamplePosts(kitchen: Kitchen): Promise<void> {
-  await addMissingPosts(kitchen, OWN_POSTS);
-  for (const [email, samples] of Object.entries(POSTS_BY_EMAIL)) {
-    await addMissingPosts(await createAuthor(kitchen, email), samples);
-  }
+export function addSamplePosts(kitchen: Kitchen): Promise<void> {
+  return enqueueJob(async () => {
+    await addMissingPosts(kitchen, OWN_POSTS);
+    for (const [email, samples] of Object.entries(POSTS_BY_EMAIL)) {
+      await addMissingPosts(await createAuthor(kitchen, email), samples);
+    }
+  });
 }

@@ -14,7 +14,7 @@ export const plaza = {
     emptyTitle: 'No posts yet',
     emptyMessage: 'Open a remake in Twin Frame and tap Post to Plaza. Your posts gather here.',
     hidden: 'Hidden',
-    hiddenExplanation: 'It was reported, so only you can see it.',
+    hiddenExplanation: 'Only you can see it now.',
   },
   chooseRemake: 'Choose a remake',
   snapshot: {
@@ -34,7 +34,7 @@ export const plaza = {
     message: 'It leaves your feed at once. The cook is not told who reported it.',
     reasonLabel: 'Reason',
     reasons: {
-      spam: { title: 'Spam', description: 'Ads, or the same thing over and over' },
+      spam: { title: 'Spam', description: 'Ads or repeated posts' },
       offensive: { title: 'Offensive', description: 'Hateful, obscene or violent' },
       other: { title: 'Something else', description: 'Not food, or not their own cooking' },
     },

@@ -64,7 +64,7 @@ export function SnapshotList({
   if (snapshots.length === 0 && !query.hasNextPage) {
     return (
       <EmptyState
-        icons={['storefront-outline', 'compare-horizontal']}
+        icons={['storefront-outline', 'image-multiple-outline']}
         title={emptyTitle}
         message={emptyMessage}
       >
