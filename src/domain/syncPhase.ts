@@ -5,7 +5,6 @@ export interface SyncStatus {
   isFirstPullPending: boolean;
   /** Includes the failed and the conflicting records. */
   unsyncedCount: number;
-  failedCount: number;
   conflictCount: number;
   /** The code of the failure that the cook should hear about first. */
   errorCode: string | null;

@@ -1,13 +1,19 @@
 import type { Adapters } from '@adapters/Adapters';
-import { openDatabase } from '@database/Database';
+import { openDatabase, type Executor } from '@database/Database';
 import { confirmUndoableDeletions } from '@database/repositories/localEditRepository';
 import { resetSyncingRows } from '@database/repositories/syncStateRepository';
 
 import { createChangeEmitter } from './changeEmitter';
 import type { Kitchen, KitchenContext } from './Kitchen';
 import { getDatabaseName, getKitchenDirectory } from './kitchenPaths';
-import { deleteMediaFiles, markUnnamedFilesRemoved } from './media/cleanUpMedia';
+import { cleanUpMedia } from './media/cleanUpMedia';
 import { createSyncService } from './sync/SyncService';
+
+/** Neither the Undo snackbar nor an upload survives the end of a run. */
+async function endInterruptedWork(executor: Executor): Promise<void> {
+  await confirmUndoableDeletions(executor);
+  await resetSyncingRows(executor);
+}
 
 /** Opens the kitchen's own database. Makes no request, so the app starts offline. */
 export async function openKitchen(
@@ -15,17 +21,13 @@ export async function openKitchen(
 ): Promise<Kitchen> {
   const connection = await account.adapters.sqlEngine.open(getDatabaseName(account.id));
   const database = await openDatabase(connection);
-  const unnamedFileNames = await database.write(async executor => {
-    // Neither the Undo snackbar nor an upload survived the last run.
-    await confirmUndoableDeletions(executor);
-    await resetSyncingRows(executor);
-    return markUnnamedFilesRemoved(executor);
-  });
-
   const context: KitchenContext = { ...account, database, changes: createChangeEmitter() };
-  const mediaCleanup = deleteMediaFiles(context, unnamedFileNames).catch(
-    account.adapters.crashReporter.captureError
-  );
+
+  // A failure here, as on a full disk, must not hide the log; the next launch repeats these steps.
+  const { captureError } = account.adapters.crashReporter;
+  await database.write(endInterruptedWork).catch(captureError);
+  const mediaCleanup = cleanUpMedia(context).catch(captureError);
+
   return { ...context, sync: await createSyncService(context, mediaCleanup) };
 }
 

@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { PillButton } from '@components/atomic/PillButton';
 import { ConflictOptions } from '@components/organisms/sync/ConflictOptions';
@@ -25,16 +26,20 @@ export function RecordConflictDialog({
   const today = useToday();
   const resolveConflict = useResolveConflict(record);
   const [choices, setChoices] = useState<Choices>({});
-  const [selectedChoice, setSelectedChoice] = useState<Choice>('local');
+  // Nothing is preselected, so that a stray or double tap cannot discard a version.
+  const [selectedChoice, setSelectedChoice] = useState<Choice | null>(null);
   const [conflict] = record.listConflicts(choices);
 
-  function confirmChoice({ key }: Conflict): void {
-    const nextChoices = { ...choices, [key]: selectedChoice };
+  // The dialog can open while the cook types, and the keyboard would cover it.
+  useEffect(() => Keyboard.dismiss(), []);
+
+  function confirmChoice({ key }: Conflict, choice: Choice): void {
+    const nextChoices = { ...choices, [key]: choice };
     if (record.listConflicts(nextChoices).length === 0) {
       resolveConflict.mutate(nextChoices);
     } else {
       setChoices(nextChoices);
-      setSelectedChoice('local');
+      setSelectedChoice(null);
     }
   }
 
@@ -60,7 +65,8 @@ export function RecordConflictDialog({
           <PillButton
             label={t(selectedChoice === 'both' ? 'sync.conflict.keepBoth' : 'sync.conflict.keep')}
             isLoading={resolveConflict.isPending}
-            onPress={() => confirmChoice(conflict)}
+            isDisabled={selectedChoice === null}
+            onPress={() => selectedChoice && confirmChoice(conflict, selectedChoice)}
           />
           <PillButton variant='text' label={t('sync.conflict.postpone')} onPress={onPostpone} />
         </>

@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, count, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 
 import type { SyncState } from '@domain/entities';
 
@@ -23,6 +23,8 @@ export interface SyncRow {
 
 /** Spelled as in the partial indexes, which SQLite uses only for the same literal. */
 const IS_UNSYNCED = sql`sync_state <> 'synced'`;
+/** Leaves out the remakes that follow their dish's deletion, which have nothing to upload. */
+const AWAITS_SERVER = and(IS_UNSYNCED, sql`deletion_state IS NOT 'withDish'`);
 
 function selectSyncRows(executor: Executor, kind: RecordKind) {
   const table = TABLES[kind];
@@ -48,11 +50,39 @@ export async function findSyncRows(
   return new Map(rows.map(row => [row.id, row]));
 }
 
-/** Leaves out the remakes that follow their dish's deletion, which have nothing to upload. */
 export function listUnsyncedRows(executor: Executor, kind: RecordKind): Promise<SyncRow[]> {
-  return selectSyncRows(executor, kind).where(
-    and(IS_UNSYNCED, sql`deletion_state IS NOT 'withDish'`)
-  );
+  return selectSyncRows(executor, kind).where(AWAITS_SERVER);
+}
+
+/** Groups the rows of `listUnsyncedRows` by the code of their failure, which is null without one. */
+export function countUnsyncedRows(
+  executor: Executor,
+  kind: RecordKind
+): Promise<{ errorCode: string | null; rowCount: number }[]> {
+  const errorCode = sql<string | null>`iif(sync_state = 'error', sync_error_code, NULL)`;
+  return executor
+    .select({ errorCode, rowCount: count() })
+    .from(TABLES[kind])
+    .where(AWAITS_SERVER)
+    .groupBy(errorCode);
+}
+
+/** Returns the ids of the visible records that wait for the cook's choice. */
+export async function listConflictingIds(executor: Executor, kind: RecordKind): Promise<string[]> {
+  const table = TABLES[kind];
+  // A cross join fixes the order of the tables, so that the few conflicts are read first.
+  const rows = await executor
+    .select({ id: syncEntries.id })
+    .from(syncEntries)
+    .crossJoin(table)
+    .where(
+      and(
+        isNotNull(syncEntries.conflict),
+        eq(table.id, syncEntries.id),
+        isNull(table.deletionState)
+      )
+    );
+  return rows.map(row => row.id);
 }
 
 export async function setSyncState(

@@ -1,4 +1,3 @@
-import type { Executor } from '@database/Database';
 import {
   collectUnnamedFiles,
   removeCleanupCandidates,
@@ -9,20 +8,15 @@ import type { KitchenContext } from '../Kitchen';
 import { getMediaPath } from '../kitchenPaths';
 
 /**
- * Returns the files to delete. Call it only while opening the kitchen: later, a form or the pin
- * editor's undo history can hold a file that no row names.
+ * Deletes the files that no row, draft or conflict names at the time of the call. Call it only
+ * while opening the kitchen: later, a form or the pin editor's undo history can hold such a file.
  */
-export async function markUnnamedFilesRemoved(executor: Executor): Promise<string[]> {
-  const fileNames = await collectUnnamedFiles(executor);
-  await setMediaState(executor, fileNames, 'removed');
-  return fileNames;
-}
-
-/** Must end before the first pull, which may name one of the files again and download it. */
-export async function deleteMediaFiles(
-  { id, adapters, database }: KitchenContext,
-  fileNames: string[]
-): Promise<void> {
+export async function cleanUpMedia({ id, adapters, database }: KitchenContext): Promise<void> {
+  const fileNames = await database.write(async executor => {
+    const unnamedFileNames = await collectUnnamedFiles(executor);
+    await setMediaState(executor, unnamedFileNames, 'removed');
+    return unnamedFileNames;
+  });
   for (const fileName of fileNames) {
     await adapters.files.deleteFile(getMediaPath(id, fileName));
   }

@@ -26,7 +26,7 @@ export interface SyncService {
   stop(): Promise<void>;
 }
 
-/** No pass starts before `mediaCleanup` resolves, and `stop` waits for it. */
+/** Passes wait for `mediaCleanup`, because a pull may name a file again that it is deleting. */
 export async function createSyncService(
   kitchen: KitchenContext,
   mediaCleanup: Promise<void>

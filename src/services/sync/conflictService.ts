@@ -1,6 +1,6 @@
 import type { Executor } from '@database/Database';
 import { listStoredDishes } from '@database/repositories/dishRepository';
-import { listUnsyncedRows } from '@database/repositories/syncStateRepository';
+import { listConflictingIds } from '@database/repositories/syncStateRepository';
 import type { CalendarDate } from '@domain/calendarDates';
 import type { Choices, Conflict } from '@domain/merge/conflicts';
 import { reconcile, type LocalVersion, type Reconciliation } from '@domain/merge/reconcile';
@@ -52,8 +52,7 @@ async function listConflictingVersions<T extends LogRecord>(
   executor: Executor,
   type: RecordType<T>
 ): Promise<LocalVersion<T>[]> {
-  const rows = await listUnsyncedRows(executor, type.kind);
-  const ids = rows.filter(row => row.hasConflict && !row.deletionState).map(row => row.id);
+  const ids = await listConflictingIds(executor, type.kind);
   return ids.length > 0 ? [...(await findLocalVersions(executor, type, ids)).values()] : [];
 }
 

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Executor } from '@database/Database';
 import { readSetting } from '@database/repositories/settingRepository';
-import { listUnsyncedRows } from '@database/repositories/syncStateRepository';
+import { countUnsyncedRows, listConflictingIds } from '@database/repositories/syncStateRepository';
 import type { SyncStatus } from '@domain/syncPhase';
 
 import type { KitchenContext } from '../Kitchen';
@@ -23,16 +23,19 @@ export interface StatusTracker {
 
 async function readStatus(executor: Executor): Promise<Omit<SyncStatus, 'isSyncing'>> {
   const { completedAt } = await readSetting(executor, SYNC_CURSOR);
-  const rows = [
-    ...(await listUnsyncedRows(executor, 'dish')),
-    ...(await listUnsyncedRows(executor, 'remake')),
+  const groups = [
+    ...(await countUnsyncedRows(executor, 'dish')),
+    ...(await countUnsyncedRows(executor, 'remake')),
   ];
-  const errorCodes = rows.filter(row => row.syncState === 'error').map(row => row.syncErrorCode);
+  const conflictingIds = [
+    ...(await listConflictingIds(executor, 'dish')),
+    ...(await listConflictingIds(executor, 'remake')),
+  ];
+  const errorCodes = groups.flatMap(group => group.errorCode ?? []);
   return {
     isFirstPullPending: completedAt === null,
-    unsyncedCount: rows.length,
-    failedCount: errorCodes.length,
-    conflictCount: rows.filter(row => row.hasConflict && !row.deletionState).length,
+    unsyncedCount: groups.reduce((total, group) => total + group.rowCount, 0),
+    conflictCount: conflictingIds.length,
     errorCode: errorCodes.find(code => code === 'media_quota_exceeded') ?? errorCodes[0] ?? null,
     lastSyncedAt: completedAt,
   };

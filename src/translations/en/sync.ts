@@ -35,6 +35,7 @@ export const sync = {
     photo_unavailable: 'A photo or voice note isn’t on this phone',
     not_found: 'A photo or voice note hasn’t reached the backup yet',
     payload_too_large: 'A photo or voice note is too large',
+    server_storage_full: 'The backup can’t take new changes right now',
     rate_limited: 'The backup is busy',
   },
   downloadProgress: '{{downloadedCount}} of {{totalCount}} files',
@@ -51,7 +52,7 @@ export const sync = {
   dateAt: '{{date}}, {{time}}',
   timePattern: 'HH:mm',
   privacyNote:
-    'Only you can see your backup. Sign in with the same account on a new phone and it all comes back.',
+    'Your backup is private to your account. Sign in on a new phone and it all comes back.',
   backUpNow: 'Back up now',
   chooseVersions: 'Compare and choose',
   errorMark: 'Not backed up',
@@ -75,7 +76,8 @@ export const sync = {
       text: '{{subject}} was changed on two phones.',
       photo:
         '{{subject}} has a different photo on each phone. Pins and line-up go with the one you keep.',
-      pinLimit: '{{subject}} got new pins on two phones, and a remake holds up to 12.',
+      pinLimit:
+        '{{subject}} got new pins on two phones, and a remake holds up to 12. Choose which of these to keep; the rest stay.',
     },
     local: 'This phone',
     remote: 'Other phone',

@@ -126,3 +126,18 @@ it('loads every photo and voice note after the documents directory has moved', a
 
   expect(await Promise.all(newUris.map(readUriBytes))).toEqual(expectedBytes);
 });
+
+it('opens the log when the clean-up cannot write to the database', async () => {
+  const phone = await createTestPhone();
+  const { id } = await addRemake(phone.kitchen);
+  const { sqlEngine } = phone.adapters;
+  async function openReadOnly(databaseName: string) {
+    const connection = await sqlEngine.open(databaseName);
+    await connection.executeScript('PRAGMA journal_mode = WAL; PRAGMA query_only = ON');
+    return connection;
+  }
+  const overrides = { sqlEngine: { ...sqlEngine, open: openReadOnly } };
+  const { kitchen, device } = await phone.restart({ overrides });
+  expect((await getRemake(kitchen, id)).id).toBe(id);
+  expect(device.capturedErrors).not.toEqual([]);
+});

@@ -13,7 +13,7 @@ import { VersionOption } from './VersionOption';
 
 interface ConflictOptionsProps {
   conflict: Conflict;
-  selectedChoice: Choice;
+  selectedChoice: Choice | null;
   onSelect(choice: Choice): void;
 }
 
@@ -27,10 +27,11 @@ function renderVersion(conflict: Conflict, side: Side): ReactElement {
   const otherPins = conflict[side === 'local' ? 'remote' : 'local'];
   return (
     <View style={styles.pins}>
-      {conflict[side].map(({ id, label }) => {
-        const isShared = otherPins.some(pin => pin.id === id);
-        return <Tag key={id} label={label} tone={isShared ? 'neutral' : 'secondary'} />;
-      })}
+      {conflict[side]
+        .filter(({ id }) => !otherPins.some(pin => pin.id === id))
+        .map(({ id, label }) => (
+          <Tag key={id} label={label} tone='secondary' />
+        ))}
     </View>
   );
 }

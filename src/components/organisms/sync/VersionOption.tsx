@@ -12,7 +12,7 @@ import { useAppTheme } from '@styles/theme';
 
 interface VersionOptionProps {
   choice: Choice;
-  selectedChoice: Choice;
+  selectedChoice: Choice | null;
   onSelect(choice: Choice): void;
   style?: StyleProp<ViewStyle>;
   /** The version's content. */

@@ -8,8 +8,8 @@ interface PhaseIcon {
 
 export const PHASE_ICONS: Record<SyncPhase, PhaseIcon> = {
   upToDate: { name: 'cloud-check-outline', tone: 'normal' },
-  uploading: { name: 'cloud-upload-outline', tone: 'normal' },
-  restoring: { name: 'cloud-download-outline', tone: 'normal' },
+  uploading: { name: 'cloud-arrow-up-outline', tone: 'normal' },
+  restoring: { name: 'cloud-arrow-down-outline', tone: 'normal' },
   offline: { name: 'cloud-off-outline', tone: 'paused' },
   conflict: { name: 'cloud-question-outline', tone: 'warning' },
   quotaExceeded: { name: 'cloud-alert-outline', tone: 'warning' },
