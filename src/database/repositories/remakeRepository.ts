@@ -20,12 +20,15 @@ export interface AttemptQuery {
   limit?: number;
 }
 
-const attemptNumber = sql<number>`(
-  SELECT count(*) FROM remakes AS earlier
-  WHERE earlier.dish_id = remakes.dish_id AND earlier.deletion_state IS NULL
-    AND (earlier.cooked_on, earlier.created_at, earlier.id)
-      <= (remakes.cooked_on, remakes.created_at, remakes.id)
+/** Counts back from the dish's total, so that recent attempts cost the same however many precede them. */
+const attemptNumber = sql<number>`(SELECT remake_count FROM dishes WHERE dishes.id = remakes.dish_id) - (
+  SELECT count(*) FROM remakes AS later
+  WHERE later.dish_id = remakes.dish_id AND later.deletion_state IS NULL
+    AND (later.cooked_on, later.created_at, later.id)
+      > (remakes.cooked_on, remakes.created_at, remakes.id)
 )`;
+
+const ATTEMPT_COLUMNS = { ...getTableColumns(remakes), attemptNumber };
 
 export function mapRemakeRow(row: typeof remakes.$inferSelect, pins: Pin[]): Remake {
   return {
@@ -75,18 +78,10 @@ function buildRemakeRow(remake: Remake): typeof remakes.$inferInsert {
   };
 }
 
-/** Lists remakes that are not deleted, newest first, with their pins and attempt numbers. */
-export async function listAttempts(executor: Executor, query: AttemptQuery): Promise<Attempt[]> {
-  const { where, before, limit = -1 } = query;
-  const isOlder = before
-    ? sql`(${remakes.cookedOn}, ${remakes.createdAt}, ${remakes.id}) < (${before.cookedOn}, ${before.createdAt}, ${before.id})`
-    : undefined;
-  const rows = await executor
-    .select({ ...getTableColumns(remakes), attemptNumber })
-    .from(remakes)
-    .where(and(isNull(remakes.deletionState), where, isOlder))
-    .orderBy(desc(remakes.cookedOn), desc(remakes.createdAt), desc(remakes.id))
-    .limit(limit);
+async function mapAttemptRows(
+  executor: Executor,
+  rows: (typeof remakes.$inferSelect & { attemptNumber: number })[]
+): Promise<Attempt[]> {
   const pinsByRemakeId = await listPinsByRemake(
     executor,
     rows.map(row => row.id)
@@ -96,6 +91,21 @@ export async function listAttempts(executor: Executor, query: AttemptQuery): Pro
     attemptNumber: row.attemptNumber,
     syncState: row.syncState,
   }));
+}
+
+/** Lists remakes that are not deleted, newest first, with their pins and attempt numbers. */
+export async function listAttempts(executor: Executor, query: AttemptQuery): Promise<Attempt[]> {
+  const { where, before, limit = -1 } = query;
+  const isOlder = before
+    ? sql`(${remakes.cookedOn}, ${remakes.createdAt}, ${remakes.id}) < (${before.cookedOn}, ${before.createdAt}, ${before.id})`
+    : undefined;
+  const rows = await executor
+    .select(ATTEMPT_COLUMNS)
+    .from(remakes)
+    .where(and(isNull(remakes.deletionState), where, isOlder))
+    .orderBy(desc(remakes.cookedOn), desc(remakes.createdAt), desc(remakes.id))
+    .limit(limit);
+  return mapAttemptRows(executor, rows);
 }
 
 export function listDishAttempts(
@@ -112,9 +122,15 @@ export async function findAttemptsById(
   remakeIds: (string | null)[]
 ): Promise<Map<string, Attempt>> {
   const ids = remakeIds.filter(id => id !== null);
-  // Selecting by rowid stops the planner from scanning `remakes_by_date` to satisfy the ORDER BY.
-  const where = sql`remakes.rowid IN (SELECT rowid FROM remakes WHERE ${inArray(remakes.id, ids)})`;
-  const attempts = ids.length > 0 ? await listAttempts(executor, { where }) : [];
+  if (ids.length === 0) {
+    return new Map();
+  }
+  const rows = await executor
+    .select(ATTEMPT_COLUMNS)
+    .from(remakes)
+    // The unary plus stops the planner from scanning `remakes_by_date`, which begins with this column.
+    .where(and(inArray(remakes.id, ids), sql`+${remakes.deletionState} IS NULL`));
+  const attempts = await mapAttemptRows(executor, rows);
   return new Map(attempts.map(attempt => [attempt.id, attempt]));
 }
 
