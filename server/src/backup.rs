@@ -89,6 +89,9 @@ pub fn restore_backup(storage: &StorageSettings, directory: &Path) -> Result<()>
 
     let partial_path = database_path.with_added_extension("partial");
     let mut copy = copy_database(&backup_path, &partial_path)?;
+    // SQLite reads an empty file as an empty database, which the migrations would make valid.
+    sync::get_epoch(&mut copy)
+        .with_context(|| format!("{} is not a backup", backup_path.display()))?;
     database::migrate(&mut copy)?;
     // Phones hold revisions that the backup lacks. Continuing from the clock, which outruns any
     // kitchen's counter, keeps a later change from getting one of those numbers again.

@@ -80,7 +80,11 @@ impl AppleSignInClient {
             )
             .context("APPLE_PRIVATE_KEY_PATH does not name a .p8 key")?,
         };
-        Self::new(APPLE_URL, credentials, SERVICE_TIMEOUT).map(Some)
+        let client = Self::new(APPLE_URL, credentials, SERVICE_TIMEOUT)?;
+        client
+            .create_client_secret()
+            .context("APPLE_PRIVATE_KEY_PATH does not name a P-256 key")?;
+        Ok(Some(client))
     }
 
     pub fn new(

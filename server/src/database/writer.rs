@@ -130,3 +130,6 @@ fn commit_batch(connection: &mut SqliteConnection, batch: &mut [Box<dyn Job>]) -
     }
     Ok(connection.batch_execute("COMMIT")?)
 }
+
+#[cfg(test)]
+mod tests;
