@@ -23,7 +23,7 @@ async function openCoinBalance(switches = {}) {
 }
 
 function getPackButton(page) {
-  return page.getByRole('button', { name: /^70 coins, / });
+  return page.getByRole('button', { name: /^Coins: 70, / });
 }
 
 function getEntries(page) {
@@ -61,14 +61,14 @@ it('shows "Pending" and adds no coins while a purchase waits for approval', asyn
 
   await getPackButton(page).click();
 
-  await page.getByRole('button', { name: '70 coins, Pending' }).waitFor();
+  await page.getByRole('button', { name: 'Coins: 70, Pending' }).waitFor();
   await waitForBalance(page, 61);
 });
 
 it('credits an approved purchase at launch without opening the Coin pot', async () => {
   const { phone, page } = await openCoinBalance({ purchaseOutcome: 'pending' });
   await getPackButton(page).click();
-  await page.getByRole('button', { name: '70 coins, Pending' }).waitFor();
+  await page.getByRole('button', { name: 'Coins: 70, Pending' }).waitFor();
   await phone.approvePendingPurchases({ isAppClosed: true });
 
   await phone.reload();

@@ -126,7 +126,7 @@ it('shares a finished export again from My exports while offline', async () => {
   await phone.setSwitches({ isOffline: true });
   await openFromAccountTab(phone, /^My exports/);
 
-  await pressButton(page, `Share ${original.name}`);
+  await pressButton(page, /^Share Margherita, Twin Frame pair/);
 
   const [copy] = await phone.waitForSharedFiles();
   expect(copy.bytes.equals(original.bytes)).toBe(true);

@@ -8,7 +8,7 @@ export const coins = {
 
   packs: {
     title: 'Add coins',
-    buyLabel: '{{coinCount}} coins, {{price}}',
+    buyLabel: 'Coins: {{coinCount}}, {{price}}',
     pending: 'Pending',
     unavailable: 'Unavailable',
     storeUnavailable: 'The store isn’t available right now.',

@@ -39,16 +39,18 @@ export function ExportRow({
   const thumbnailUri = useExportThumbnailUri(record);
   const { fileName, request, status } = record;
   const isCompleted = status === 'completed';
-  const details = t('exportFiles.list.details', {
-    fileName,
-    date: formatDate(toCalendarDate(new Date(record.createdAt)), 'short', today),
-  });
+  const typeName = t(`exportFiles.types.${request.type}`);
+  const date = formatDate(toCalendarDate(new Date(record.createdAt)), 'short', today);
+  const details = isCompleted
+    ? t('exportFiles.list.details', { date, fileName })
+    : t(`exportFiles.list.${status === 'refunding' ? 'refunding' : 'unfinished'}`);
+  const summary = [record.title, typeName, details].join(', ');
 
   return (
     <Card style={styles.card}>
       <Touchable
         aria-label={t(`exportFiles.list.${isCompleted ? 'shareLabel' : 'finishLabel'}`, {
-          fileName,
+          summary,
         })}
         aria-busy={isBusy}
         onPress={isBusy ? undefined : onPress}
@@ -70,7 +72,7 @@ export function ExportRow({
           <AppText variant='titleMedium' numberOfLines={2}>
             {record.title}
           </AppText>
-          <AppText variant='bodySmall'>{t(`exportFiles.types.${request.type}`)}</AppText>
+          <AppText variant='bodySmall'>{typeName}</AppText>
           {isCompleted ? (
             <AppText
               variant='bodySmall'
@@ -82,10 +84,7 @@ export function ExportRow({
             </AppText>
           ) : (
             <View style={layout.row}>
-              <Tag
-                tone='secondary'
-                label={t(`exportFiles.list.${status === 'refunding' ? 'refunding' : 'unfinished'}`)}
-              />
+              <Tag tone='secondary' label={details} />
             </View>
           )}
         </View>

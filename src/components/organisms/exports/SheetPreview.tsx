@@ -16,6 +16,8 @@ import { SheetNodeView } from './SheetNodeView';
 const RESERVED_HEIGHT = 440;
 const MIN_PAGE_HEIGHT = 190;
 const MAX_PAGE_HEIGHT = 520;
+/** Covers the cut's edge, which scaling would leave as a hairline. */
+const FADE_OVERLAP = 4;
 
 interface SheetPreviewProps {
   source: SheetSource;
@@ -50,8 +52,8 @@ export function SheetPreview({ source }: SheetPreviewProps): ReactElement {
             <View onLayout={handleContentLayout}>
               <SheetNodeView node={root} />
             </View>
-            {hasMorePages && <View style={styles.fade} />}
           </View>
+          {hasMorePages && <View style={[styles.fade, { height: margin + FADE_OVERLAP }]} />}
         </View>
       </View>
       <AppText variant='bodySmall' color='onSurfaceVariant'>
@@ -77,7 +79,7 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     bottom: 0,
-    height: 1,
-    boxShadow: `0 0 48px 56px ${SHEET_COLORS.paper}`,
+    backgroundColor: SHEET_COLORS.paper,
+    boxShadow: `0 0 40px 40px ${SHEET_COLORS.paper}`,
   },
 });
