@@ -5,9 +5,10 @@ use rustrict::{Censor, Type};
 /// In rustrict's list, but ordinary in a dish name or a caption. Inflections pass too.
 #[rustfmt::skip]
 const ALLOWED_WORDS: &[&str] = &[
-    "adolf", "bobs", "boned", "breast", "cracker", "dong", "fetish", "flange", "ghetto", "ho",
-    "hoe", "lesbian", "muff", "naked", "nga", "niger", "nips", "nude", "phuc", "pp", "pregnant",
-    "prick", "queer", "scum", "sperm", "testicle", "vixen", "weenie", "xxx",
+    "adolf", "bobs", "boned", "bonner", "breast", "cracker", "cummings", "dong", "fetish",
+    "flange", "foursome", "fuchs", "ghetto", "ho", "hoe", "homosexual", "kum", "lesbian",
+    "muff", "naked", "nga", "niger", "nips", "nude", "phuc", "pp", "pregnant", "prick", "queer",
+    "scum", "scummy", "secs", "sexy", "sperm", "testicle", "tidies", "vixen", "weenie", "xxx",
 ];
 
 /// Dishes and ingredients that hold a word which is prohibited on its own.
@@ -98,7 +99,7 @@ mod tests {
             "Sauerkraut", "Pho", "Pissaladière", "Pasta puttanesca", "Cassoulet", "Sea bass", "Matzo balls",
             "Skim the scum", "Hoe cakes", "Ho fun", "Dong Po pork", "Japchae", "Shish kebab", "Nigiri",
             "Nigella seeds", "Shito", "Fukujinzuke", "Titanic portion", "Bangers and mash", "Jewish penicillin",
-            "455 °F for 35m, 8008 g, 54C", "Яблочный сок", "Çok güzel", "Σπανακόπιτα 麻婆豆腐 🍕 🍆",
+            "Sear for 30 secs", "Lee Kum Kee sauce", "455 °F for 35m, 8008 g, 54C", "Яблочный сок", "Çok güzel", "Σπανακόπιτα 麻婆豆腐 🍕 🍆",
         ];
         let refused_words: Vec<_> = texts.into_iter().filter_map(find_prohibited_word).collect();
         assert_eq!(refused_words, [""; 0]);
