@@ -4,6 +4,7 @@ use std::{
     io::{self, IsTerminal},
     net::{SocketAddr, TcpListener},
     sync::Arc,
+    time::Duration,
 };
 
 use actix_web::{
@@ -18,6 +19,10 @@ use utoipa_actix_web::AppExt;
 
 use crate::{context::Context, routes, services::maintenance};
 
+/// Longer than the idle timeouts of proxies and phones, so that the server never closes a
+/// connection just as its client reuses it.
+const KEEP_ALIVE_TIMEOUT: Duration = Duration::from_secs(330);
+const REQUEST_HEAD_TIMEOUT: Duration = Duration::from_secs(30);
 /// Open WebSockets never finish by themselves, so shutdown waits this long at most.
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 5;
 
@@ -91,6 +96,8 @@ pub fn start<T: Endpoint<B>, B: MessageBody + 'static>(
     tokio::spawn(maintenance::run_periodically(Arc::clone(&context)));
     Ok(HttpServer::new(move || create_app(Arc::clone(&context)))
         .tcp_nodelay(true)
+        .keep_alive(KEEP_ALIVE_TIMEOUT)
+        .client_request_timeout(REQUEST_HEAD_TIMEOUT)
         .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS)
         .listen(listener)?
         .run())
