@@ -25,7 +25,7 @@ const FOOTER_LINKS: [(&str, &str); 4] = [
     ("terms", "Terms"),
     ("privacy", "Privacy"),
     ("plaza-rules", "Plaza rules"),
-    ("delete-account", "Delete your account"),
+    ("delete-account", "Delete account"),
 ];
 
 pub fn render_page(settings: &Settings, title: &str, content: Html) -> HttpResponse {
@@ -40,11 +40,7 @@ pub fn render_page(settings: &Settings, title: &str, content: Html) -> HttpRespo
             }
             body {
                 header {
-                    svg viewBox="0 0 52 32" width="52" height="32" aria-hidden="true" {
-                        circle.reference-plate cx="16" cy="16" r="14.5" {}
-                        circle.remake-plate cx="36" cy="16" r="15" {}
-                        circle.pin cx="36" cy="16" r="5" {}
-                    }
+                    (Html::from_already_escaped_const(include_str!("mark.svg")))
                     "Twinplate"
                 }
                 main { h1 { (title) } (content) }

@@ -46,20 +46,6 @@ header {
   font: 600 1.25rem var(--heading-font);
 }
 
-.reference-plate {
-  fill: none;
-  stroke: var(--primary);
-  stroke-width: 2;
-}
-
-.remake-plate {
-  fill: var(--primary);
-}
-
-.pin {
-  fill: #e8622a;
-}
-
 main {
   flex: 1;
   padding: 48px 0;

@@ -12,7 +12,7 @@ use crate::context::Context;
 pub async fn get_sign_in_page(context: Data<Context>) -> HttpResponse {
     let content = html! {
         div #complete-link hidden {
-            p.lead { "One more tap and you are signed in." }
+            p.lead { "One more tap and you are in your kitchen." }
             a #open-app .button href=(context.settings.app_link_url) { "Open Twinplate" }
         }
         p #incomplete-link .lead {
@@ -24,5 +24,5 @@ pub async fn get_sign_in_page(context: Data<Context>) -> HttpResponse {
         }
         script { (Html::from_already_escaped_const(SIGN_IN_SCRIPT)) }
     };
-    render_page(&context.settings, "Your kitchen is ready", content)
+    render_page(&context.settings, "Sign in", content)
 }
