@@ -1,12 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import type { Pin } from '@domain/entities';
+import type { Pin, Remake } from '@domain/entities';
 import type { Point } from '@domain/geometry';
 import { putPin, removePin } from '@domain/pins';
-import { updateRemake } from '@services/log/remakeService';
 
-import { useKitchen } from './useKitchen';
+import { useUpdateRemake } from './useRemake';
 
 type PinEdit = (pins: Pin[]) => Pin[];
 
@@ -27,21 +25,21 @@ function createInverseEdit(before: Pin[], pinId: string): PinEdit {
 }
 
 export function usePinEdits(remakeId: string): PinEdits {
-  const kitchen = useKitchen();
+  const updateRemake = useUpdateRemake(remakeId);
   const [undoStack, setUndoStack] = useState<PinEdit[]>([]);
-  const mutation = useMutation({
-    async mutationFn(edit: PinEdit) {
-      let before: Pin[] = [];
-      await updateRemake(kitchen, remakeId, ({ pins }) => {
-        before = pins;
-        return { pins: edit(pins) };
-      });
-      return before;
-    },
-  });
 
   /** Resolves to the pins before the edit, or to null when it failed. */
-  const storeEdit = (edit: PinEdit) => mutation.mutateAsync(edit).catch(() => null);
+  function storeEdit(edit: PinEdit): Promise<Pin[] | null> {
+    let before: Pin[] = [];
+    const getChanges = ({ pins }: Remake) => {
+      before = pins;
+      return { pins: edit(pins) };
+    };
+    return updateRemake.mutateAsync(getChanges).then(
+      () => before,
+      () => null
+    );
+  }
 
   async function editPin(pinId: string, edit: PinEdit): Promise<boolean> {
     const before = await storeEdit(edit);

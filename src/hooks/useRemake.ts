@@ -2,6 +2,7 @@ import {
   useInfiniteQuery,
   useMutation,
   useQuery,
+  useQueryClient,
   type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
@@ -27,10 +28,14 @@ import { showSnackbar } from '@stores/snackbarStore';
 
 import { useKitchen } from './useKitchen';
 
+function getComparisonKey(remakeId: string): string[] {
+  return ['log', 'comparison', remakeId];
+}
+
 export function useComparison(remakeId: string): UseQueryResult<Comparison | null> {
   const kitchen = useKitchen();
   return useQuery({
-    queryKey: ['log', 'comparison', remakeId],
+    queryKey: getComparisonKey(remakeId),
     queryFn: () => loadComparison(kitchen, remakeId),
   });
 }
@@ -68,11 +73,19 @@ export function useDishAttempts(dishId: string): UseInfiniteQueryResult<Attempt[
 
 export function useUpdateRemake(
   remakeId: string
-): UseMutationResult<void, Error, (current: Remake) => RemakeChanges> {
+): UseMutationResult<Attempt, Error, (current: Remake) => RemakeChanges> {
   const kitchen = useKitchen();
+  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (getChanges: (current: Remake) => RemakeChanges) =>
       updateRemake(kitchen, remakeId, getChanges),
+    // The refetch queues behind the other screens' reads; Twin Frame shows the edit before it.
+    onSuccess(remake) {
+      queryClient.setQueryData<Comparison | null>(
+        getComparisonKey(remakeId),
+        comparison => comparison && { ...comparison, remake }
+      );
+    },
   });
 }
 

@@ -5,7 +5,7 @@ import {
 } from '@database/repositories/localEditRepository';
 import { findAttempt } from '@database/repositories/remakeRepository';
 import { AppError } from '@domain/AppError';
-import type { Remake } from '@domain/entities';
+import type { Attempt, Remake } from '@domain/entities';
 import { DEFAULT_ALIGNMENT, FULL_CROP } from '@domain/geometry';
 import { MAX_PIN_COUNT } from '@domain/pins';
 
@@ -64,12 +64,13 @@ export function updateRemake(
   kitchen: KitchenContext,
   remakeId: string,
   getChanges: (current: Remake) => RemakeChanges
-): Promise<void> {
+): Promise<Attempt> {
   return editLog(kitchen, async (executor, updatedAt) => {
     const current = await requireAttempt(executor, remakeId);
     const remake = { ...current, ...getChanges(current), updatedAt };
     await validateRemake(executor, remake);
     await storeEditedRemake(executor, remake);
+    return remake;
   });
 }
 

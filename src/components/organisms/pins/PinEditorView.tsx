@@ -24,7 +24,7 @@ import { useMeasuredSize } from '@hooks/useMeasuredSize';
 import { usePinEditor } from '@hooks/usePinEditor';
 import { usePinLabels } from '@hooks/usePinLabels';
 import { layout } from '@styles/layout';
-import { MIN_TOUCH_SIZE, RADII } from '@styles/metrics';
+import { MIN_TOUCH_SIZE } from '@styles/metrics';
 import { useAppTheme } from '@styles/theme';
 
 import { PinCanvas } from './PinCanvas';
@@ -108,9 +108,7 @@ export function PinEditorView({ comparison, initialPinId }: PinEditorViewProps):
             )}
             <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.panelAnchor}>
               {draft ? (
-                <View
-                  style={[styles.panel, panel, { minHeight: panelHeight, maxHeight: size.height }]}
-                >
+                <View style={[panel, { minHeight: panelHeight, maxHeight: size.height }]}>
                   <PinFormPanel
                     key={draft.id}
                     editor={editor}
@@ -119,7 +117,7 @@ export function PinEditorView({ comparison, initialPinId }: PinEditorViewProps):
                   />
                 </View>
               ) : (
-                <View style={[styles.panel, panel, { height: panelHeight }]}>
+                <View style={[panel, { height: panelHeight }]}>
                   <PinListPanel
                     editor={editor}
                     ghosts={ghosts.listed}
@@ -140,5 +138,4 @@ const styles = StyleSheet.create({
   body: { ...layout.fill, alignItems: 'center' },
   cropNotice: { position: 'absolute', top: 0, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   panelAnchor: { position: 'absolute', left: 0, right: 0, bottom: 0 },
-  panel: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card, overflow: 'hidden' },
 });
