@@ -30,7 +30,7 @@ const attemptNumber = sql<number>`(SELECT remake_count FROM dishes WHERE dishes.
 
 const ATTEMPT_COLUMNS = { ...getTableColumns(remakes), attemptNumber };
 
-export function mapRemakeRow(row: typeof remakes.$inferSelect, pins: Pin[]): Remake {
+function mapRemakeRow(row: typeof remakes.$inferSelect, pins: Pin[]): Remake {
   return {
     id: row.id,
     dishId: row.dishId,

@@ -78,7 +78,7 @@ it('downloads the other files when one fails', async () => {
   expect(getDownloads(phone).errorCode).toBe('internal_error');
 });
 
-it('reports a full disk, and finishes on Retry', async () => {
+it('reports a full disk, and finishes at a launch with free space', async () => {
   const phone = await openSyncPhone(server, email);
   phone.device.setSwitches({ isStorageFull: true });
   await phone.synchronize();
