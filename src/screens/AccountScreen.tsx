@@ -8,11 +8,12 @@ import { ListRow } from '@components/molecules/ListRow';
 import { TabHeader } from '@components/molecules/TabHeader';
 import { CoinBalancePill } from '@components/organisms/account/CoinBalancePill';
 import { WeekBoard } from '@components/organisms/account/WeekBoard';
+import { PHASE_ICONS } from '@components/organisms/sync/phaseIcons';
 import { Screen } from '@components/templates/Screen';
 import { useAccount } from '@hooks/useAccount';
 import { useCoinBalance } from '@hooks/useCoinBalance';
 import { useExportCount } from '@hooks/useExportCount';
-import { useSyncStatusLabel } from '@hooks/useSyncStatus';
+import { useSyncPhase, useSyncStatusLabel } from '@hooks/useSyncStatus';
 import { layout } from '@styles/layout';
 
 /** Counts that come from the server are left out until they arrive; nothing here waits for them. */
@@ -22,6 +23,7 @@ export function AccountScreen(): ReactElement {
   const balance = useCoinBalance();
   const snapshotCount = useAccount().data?.snapshotCount;
   const exportCount = useExportCount();
+  const syncPhase = useSyncPhase();
   const syncStatusLabel = useSyncStatusLabel();
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
@@ -59,7 +61,7 @@ export function AccountScreen(): ReactElement {
         </Card>
         <Card>
           <ListRow
-            icon='cloud-outline'
+            icon={PHASE_ICONS[syncPhase].name}
             title={t('account.syncStatus')}
             value={syncStatusLabel}
             isLink

@@ -31,12 +31,7 @@ export function WeekDaySheet({ day, today, onSelect, onClose }: WeekDaySheetProp
       {day.entries.map(({ dish, remake }) => {
         const attemptLabel = t('common.attempt', { attemptNumber: remake.attemptNumber });
         return (
-          <Touchable
-            key={remake.id}
-            aria-label={`${dish.name}, ${attemptLabel}`}
-            onPress={() => onSelect(remake.id)}
-            style={styles.row}
-          >
+          <Touchable key={remake.id} onPress={() => onSelect(remake.id)} style={styles.row}>
             <FramedPhoto remake={remake} width={PHOTO_WIDTH} borderRadius={RADII.small} />
             <View style={styles.text}>
               <AppText variant='titleMedium' numberOfLines={2}>

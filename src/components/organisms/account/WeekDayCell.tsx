@@ -15,6 +15,8 @@ import { formatShortWeekday } from '@translations/weekLabels';
 
 /** Seven columns leave no room for larger text. */
 const MAX_TEXT_SCALE = 1.15;
+/** Extends the touch target over the weekday and the gaps between tiles. */
+const TILE_HIT_SLOP = { top: 22, left: 2, right: 2 };
 
 interface WeekDayCellProps {
   day: WeekDay;
@@ -31,6 +33,7 @@ export function WeekDayCell({ day, today, onPress }: WeekDayCellProps): ReactEle
   const label = t('account.week.day', {
     count: day.entries.length,
     date: formatDate(day.date, 'medium', today),
+    moreCount: day.entries.length - 1,
     dishName: latest?.dish.name ?? '',
   });
   const weekday = (
@@ -38,6 +41,7 @@ export function WeekDayCell({ day, today, onPress }: WeekDayCellProps): ReactEle
       variant={isToday ? 'labelMedium' : 'bodySmall'}
       color={textColor}
       numberOfLines={1}
+      aria-hidden
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
       style={layout.centerText}
     >
@@ -59,9 +63,9 @@ export function WeekDayCell({ day, today, onPress }: WeekDayCellProps): ReactEle
     );
   }
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.cell}>
+    <View style={styles.cell}>
       {weekday}
-      <View style={styles.tile}>
+      <Touchable aria-label={label} hitSlop={TILE_HIT_SLOP} onPress={onPress} style={styles.tile}>
         <MediaImage
           fileName={latest.remake.photo.thumbnailFileName}
           style={StyleSheet.absoluteFill}
@@ -77,13 +81,12 @@ export function WeekDayCell({ day, today, onPress }: WeekDayCellProps): ReactEle
             </AppText>
           </View>
         )}
-      </View>
-    </Touchable>
+      </Touchable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The gap between tiles is padding, so that it is part of the touch target.
   cell: { flex: 1, gap: SPACING.xs, paddingHorizontal: 2 },
   tile: { aspectRatio: 3 / 4, borderRadius: RADII.small, overflow: 'hidden' },
   badge: {

@@ -12,28 +12,36 @@ import { clamp, getPaneSize } from '@domain/geometry';
 import { layout } from '@styles/layout';
 import { RADII, SPACING } from '@styles/metrics';
 
+/** Labels would cover a narrower photo. */
+const MIN_LABELLED_PHOTO_WIDTH = 120;
+
 export function SignInArtwork(): ReactElement {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   // A short phone gets smaller photos, so that the form fits under them.
   const photoSize = getPaneSize(clamp((height - 400) * 0.38, 84, 162));
+  const showsLabels = photoSize.width >= MIN_LABELLED_PHOTO_WIDTH;
   return (
     <View accessible role='img' aria-label={t('signIn.artworkLabel')} style={styles.pair}>
       <View style={[styles.reference, photoSize]}>
-        <Image source={referencePhoto} alt='' style={styles.photo} />
-        <View style={styles.tag}>
-          <Tag tone='onPhoto' label={t('common.attempt', { attemptNumber: 1 })} />
-        </View>
+        <Image source={referencePhoto} alt='' aria-hidden style={styles.photo} />
+        {showsLabels && (
+          <View style={styles.tag}>
+            <Tag tone='onPhoto' label={t('common.attempt', { attemptNumber: 1 })} />
+          </View>
+        )}
       </View>
       <View style={[styles.remake, photoSize]}>
-        <Image source={remakePhoto} alt='' style={styles.photo} />
+        <Image source={remakePhoto} alt='' aria-hidden style={styles.photo} />
         <View style={styles.pin}>
           <PinDot />
-          <PinLabel label={t('signIn.artworkPin')} />
+          {showsLabels && <PinLabel label={t('signIn.artworkPin')} />}
         </View>
-        <View style={styles.tag}>
-          <Tag tone='onPhoto' label={t('common.attempt', { attemptNumber: 4 })} />
-        </View>
+        {showsLabels && (
+          <View style={styles.tag}>
+            <Tag tone='onPhoto' label={t('common.attempt', { attemptNumber: 4 })} />
+          </View>
+        )}
       </View>
     </View>
   );

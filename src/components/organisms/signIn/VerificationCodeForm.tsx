@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppIcon } from '@components/atomic/AppIcon';
 import { AppText } from '@components/atomic/AppText';
@@ -24,6 +24,8 @@ import { MailErrorNotice } from './MailErrorNotice';
 import { SignInNotice } from './SignInNotice';
 
 const RESEND_DELAY_SECONDS = 30;
+/** On a shorter phone the badge would push the code field out of view. */
+const MIN_HEIGHT_FOR_BADGE = 640;
 
 interface VerificationCodeFormProps {
   email: string;
@@ -36,6 +38,7 @@ export function VerificationCodeForm({
 }: VerificationCodeFormProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const { height: windowHeight } = useWindowDimensions();
   const signIn = useSignInWithProof();
   const sendMail = useSendSignInMail();
   const { seconds, restart: restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
@@ -77,9 +80,11 @@ export function VerificationCodeForm({
         }
       >
         <View style={styles.hero}>
-          <View style={[styles.badge, { backgroundColor: colors.primaryContainer }]}>
-            <AppIcon name='email-fast-outline' size={44} color='primary' />
-          </View>
+          {windowHeight >= MIN_HEIGHT_FOR_BADGE && (
+            <View style={[styles.badge, { backgroundColor: colors.primaryContainer }]}>
+              <AppIcon name='email-fast-outline' size={44} color='primary' />
+            </View>
+          )}
           <AppText role='heading' variant='headlineMedium' style={layout.centerText}>
             {t('signIn.sentTitle')}
           </AppText>

@@ -1,0 +1,69 @@
+import type { Driver } from '../createDriver';
+import { defineScenes } from '../Scene';
+import { defineNetworkFaultScenes, defineReadFaultScenes, LONG_DISH } from './sharedSteps';
+
+const openAccount = (driver: Driver) => driver.openTab('Me');
+const openSettings = (driver: Driver) => driver.openTab('Me', 'Settings');
+const openBackup = (driver: Driver) => driver.openTab('Me', /^Backup, /);
+
+async function makeUnsyncedChange(driver: Driver) {
+  await driver.pressButtons(LONG_DISH, 'Actions for Try 2', /best/, 'Back');
+}
+
+export const accountScenes = defineScenes({
+  empty: {
+    'account-empty': openAccount,
+    ...defineReadFaultScenes('account', openAccount),
+    'settings-full': openSettings,
+    ...defineNetworkFaultScenes('settings', '/account', openSettings),
+    'settings-tracking': driver => driver.openTab('Me', 'Settings', /^Tracking/),
+    'deleteAccount-full': driver => driver.openTab('Me', 'Settings', 'Delete account'),
+    async 'deleteAccount-offline'(driver) {
+      await driver.setSwitches({ isOffline: true });
+      await driver.openTab('Me', 'Settings', 'Delete account');
+    },
+    async 'deleteAccount-error'(driver) {
+      await driver.server.setFault('serverError', '/account');
+      await driver.openTab('Me', 'Settings', 'Delete account', 'Delete everything');
+      await driver.page.getByRole('dialog').getByRole('alert').waitFor();
+    },
+    'legal-index': driver => driver.openTab('Me', 'Legal'),
+    'legal-document': driver => driver.openTab('Me', 'Legal', /^Privacy Policy/),
+    'legal-licenses': driver => driver.openTab('Me', 'Legal', /^Open-source/),
+    'legal-licenseText': driver => driver.openTab('Me', 'Legal', /^Open-source/, /^Lora/),
+    'backup-empty': openBackup,
+    ...defineReadFaultScenes('backup', openBackup),
+  },
+  sample: {
+    'account-full': openAccount,
+    async 'account-offline'(driver) {
+      await driver.setSwitches({ isOffline: true });
+      await openAccount(driver);
+    },
+    'backup-full': openBackup,
+  },
+  longText: {
+    'account-longText': driver => driver.openTab('Me', / \+1$/),
+    'settings-longText': openSettings,
+    async 'accountSwitch-longText'(driver) {
+      await driver.deliverSignInLink(await driver.server.createSignInToken('another@example.com'));
+      await driver.waitForText('Switch account?');
+    },
+    async 'backup-offline'(driver) {
+      await driver.setSwitches({ isOffline: true });
+      await makeUnsyncedChange(driver);
+      await openBackup(driver);
+    },
+    async 'backup-failed'(driver) {
+      await driver.server.setFault('serverError', '/dishes');
+      await makeUnsyncedChange(driver);
+      await openBackup(driver);
+      await driver.waitForText('Didn’t finish');
+    },
+    async 'signOut-unsynced'(driver) {
+      await driver.setSwitches({ isOffline: true });
+      await makeUnsyncedChange(driver);
+      await driver.openTab('Me', 'Settings', 'Sign out');
+    },
+  },
+});
