@@ -23,8 +23,8 @@ interface PinLayerProps {
   view: PaneView;
   /** This pin's label is always shown. */
   selectedPinId: string | null;
-  /** Shows only the dot of a pin whose label has no free position. */
-  collapsesOverlaps?: boolean;
+  /** Collapses every label to its dot. Otherwise only labels without a free position collapse. */
+  collapsesLabels?: boolean;
   onPressPin(pin: Pin): void;
   onPressGhost(ghost: GhostPin): void;
   onMovePin?(pin: Pin, position: Point): void;
@@ -36,7 +36,7 @@ export function PinLayer({
   ghosts,
   view,
   selectedPinId,
-  collapsesOverlaps = false,
+  collapsesLabels = false,
   onPressPin,
   onPressGhost,
   onMovePin,
@@ -57,7 +57,7 @@ export function PinLayer({
     const index = requests.findIndex(request => request.pinId === pinId);
     const anchor = requests[index]?.anchor;
     const label = layouts[index];
-    const isCollapsed = collapsesOverlaps && label?.isOverlapping && pinId !== selectedPinId;
+    const isCollapsed = (collapsesLabels || label?.isOverlapping) && pinId !== selectedPinId;
     return anchor && label && label.width > 0 && !isCollapsed
       ? { ...label, x: label.x - anchor.x, y: label.y - anchor.y }
       : null;

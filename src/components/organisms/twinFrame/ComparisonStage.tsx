@@ -26,6 +26,8 @@ import { WipeView } from './WipeView';
 export const COMPARISON_MODES = ['sideBySide', 'wipe', 'flip'] as const;
 export type ComparisonMode = (typeof COMPARISON_MODES)[number];
 
+/** On a short phone the tools scroll out of view rather than shrink the photo below this. */
+const MIN_STACKED_HEIGHT = 340;
 const BUTTON_ZOOM_CROP = resizeCrop(FULL_CROP, 0.5, CENTER);
 
 interface ComparisonStageProps {
@@ -55,7 +57,10 @@ export function ComparisonStage({
   const { crop } = remake;
   const isStacked = reference !== null && mode !== 'sideBySide';
   const paneWidth = isStacked
-    ? fitPaneWidth({ width: bounds.width - 2 * GUTTER, height: bounds.height })
+    ? fitPaneWidth({
+        width: bounds.width - 2 * GUTTER,
+        height: Math.max(bounds.height, MIN_STACKED_HEIGHT),
+      })
     : getPairedPaneWidth(bounds.width);
 
   // The viewport is a second crop, inside the saved one.
@@ -74,8 +79,17 @@ export function ComparisonStage({
         liveCrop={liveCrop}
         settledCrop={nestCrop(crop, viewport.settled)}
         width={paneWidth}
+        // The divider would cut through labels.
+        collapsesLabels={isStacked && mode === 'wipe'}
       />
-      {isStacked && <PaneTag role={role} attempt={attempt} onPickReference={onPickReference} />}
+      {isStacked && (
+        <PaneTag
+          role={role}
+          paneWidth={paneWidth}
+          attempt={attempt}
+          onPickReference={onPickReference}
+        />
+      )}
     </View>
   );
   const remakePane = renderPane('remake', remake);

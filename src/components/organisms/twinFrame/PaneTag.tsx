@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Tag } from '@components/atomic/Tag';
 import { Touchable } from '@components/atomic/Touchable';
@@ -9,16 +9,24 @@ import { MIN_TOUCH_SIZE, SPACING } from '@styles/metrics';
 
 import { formatPaneTag, type PaneRole } from './paneLabels';
 
+/** In a narrower pane the two tags would overlap with their roles spelled out. */
+const MIN_WIDTH_FOR_ROLE = 310;
+
 interface PaneTagProps {
   role: PaneRole;
   attempt: Attempt;
+  paneWidth: number;
   onPickReference(): void;
 }
 
 /** Names a stacked pane in its top corner. The reference's tag opens the filmstrip. */
-export function PaneTag({ role, attempt, onPickReference }: PaneTagProps): ReactElement {
+export function PaneTag({ role, attempt, paneWidth, onPickReference }: PaneTagProps): ReactElement {
   const { t } = useTranslation();
-  const label = formatPaneTag(role, attempt);
+  const { fontScale } = useWindowDimensions();
+  const label =
+    paneWidth >= MIN_WIDTH_FOR_ROLE * fontScale
+      ? formatPaneTag(role, attempt)
+      : t('common.attempt', { attemptNumber: attempt.attemptNumber });
   if (role === 'remake') {
     return (
       <View style={[styles.corner, styles.right]}>

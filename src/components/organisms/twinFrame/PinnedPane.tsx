@@ -20,6 +20,7 @@ interface PinnedPaneProps {
   liveCrop: DerivedValue<Crop>;
   settledCrop: Crop;
   width: number;
+  collapsesLabels: boolean;
 }
 
 /** A pane with read-only pins. A tap on a pin opens its label and stove note. */
@@ -30,6 +31,7 @@ export function PinnedPane({
   liveCrop,
   settledCrop,
   width,
+  collapsesLabels,
 }: PinnedPaneProps): ReactElement {
   const { colors } = useAppTheme();
   const [openPinId, setOpenPinId] = useState<string | null>(null);
@@ -49,7 +51,7 @@ export function PinnedPane({
         ghosts={ghosts}
         view={{ source: { photo, alignment }, liveCrop, settledCrop, paneWidth: width }}
         selectedPinId={openPinId}
-        collapsesOverlaps
+        collapsesLabels={collapsesLabels}
         onPressPin={togglePin}
         onPressGhost={togglePin}
       />
