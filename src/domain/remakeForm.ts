@@ -107,3 +107,21 @@ export function parseCaptureDate(
   const date = exifDateTime?.match(/^\d{4}:\d\d:\d\d/)?.[0].replaceAll(':', '-');
   return date && isValid(toLocalDate(date)) && date <= today ? date : null;
 }
+
+export interface DateHints {
+  capturedOn: CalendarDate | null;
+  lastNightDate: CalendarDate | null;
+}
+
+/** Returns a likelier date than `cookedOn`: last night's in the small hours, or else the photo's. */
+export function suggestDate(
+  cookedOn: CalendarDate,
+  today: CalendarDate,
+  { capturedOn, lastNightDate }: DateHints
+): CalendarDate | null {
+  // A photo taken after midnight still belongs to last night.
+  if (lastNightDate && (capturedOn ?? today) >= lastNightDate) {
+    return cookedOn === today ? lastNightDate : null;
+  }
+  return capturedOn === cookedOn ? null : capturedOn;
+}

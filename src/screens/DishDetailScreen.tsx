@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconAction } from '@components/atomic/IconAction';
 import { PillButton } from '@components/atomic/PillButton';
@@ -13,10 +13,12 @@ import { DishTimeline } from '@components/organisms/dishes/DishTimeline';
 import { ExportButton } from '@components/organisms/exports/ExportButton';
 import { RecordScreen } from '@components/templates/RecordScreen';
 import { useDishOverview } from '@hooks/useDish';
+import { useIsNarrowWindow } from '@hooks/useIsNarrowWindow';
 import { useDishAttempts } from '@hooks/useRemake';
 import { useDrafts } from '@hooks/useRemakeDraft';
 import type { ScreenProps } from '@navigation/routes';
 import { layout } from '@styles/layout';
+import { SPACING } from '@styles/metrics';
 
 export function DishDetailScreen({ route, navigation }: ScreenProps<'DishDetail'>): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +26,9 @@ export function DishDetailScreen({ route, navigation }: ScreenProps<'DishDetail'
   const query = useDishOverview(dishId);
   const attempts = useDishAttempts(dishId);
   const hasDraft = useDrafts().some(({ target }) => target.dishId === dishId && !target.remakeId);
+  const isNarrow = useIsNarrowWindow();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const buttonStyle = [ACTION_BAR_ITEM, isNarrow && styles.narrowButton];
 
   return (
     <RecordScreen query={query}>
@@ -61,14 +65,14 @@ export function DishDetailScreen({ route, navigation }: ScreenProps<'DishDetail'
               <ExportButton
                 label={t('exportFiles.types.chapterStrip')}
                 request={{ type: 'chapterStrip', dishId }}
-                style={ACTION_BAR_ITEM}
+                style={buttonStyle}
               />
             )}
             <PillButton
-              icon={hasDraft ? 'pencil-outline' : 'camera-plus-outline'}
+              icon={isNarrow || hasDraft ? undefined : 'camera-plus-outline'}
               label={t(hasDraft ? 'remakeForm.draft.resumeButton' : 'remakes.add')}
               onPress={() => navigation.navigate('RemakeForm', { dishId })}
-              style={ACTION_BAR_ITEM}
+              style={buttonStyle}
             />
           </ActionBar>
           {isMenuOpen && (
@@ -84,3 +88,7 @@ export function DishDetailScreen({ route, navigation }: ScreenProps<'DishDetail'
     </RecordScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  narrowButton: { paddingHorizontal: SPACING.sm },
+});

@@ -122,6 +122,33 @@ describe('the draft', () => {
   });
 });
 
+describe('saving', () => {
+  it('stores one remake when the button is tapped twice', async () => {
+    const phone = await openFirstRemakeForm();
+    const { page } = phone;
+    await chooseLibraryPhoto(phone);
+
+    await getButton(page, 'Save remake').evaluate(button => [button.click(), button.click()]);
+    await getPane(page, 'Remake').waitFor();
+    await getButton(page, 'Back').click();
+
+    expect(await page.getByText(/^\d remakes?(,| since)/).innerText()).toMatch(/^1 remake,/);
+  });
+
+  it('returns to the Twin Frame that the edit was opened from', async () => {
+    const { page } = await openDishWithRemakes();
+    await getButton(page, /^Try 3/).click();
+    await getButton(page, 'Edit notes').click();
+    await getTextField(page, 'Compared with last time').fill('Taller ears');
+
+    await getButton(page, 'Save changes').click();
+    await getPane(page, 'Remake').waitFor();
+    await getButton(page, 'Back').click();
+
+    expect(await getButton(page, /^Try 3/).innerText()).toContain('Taller ears');
+  });
+});
+
 describe('the reference', () => {
   it('replaces only the notes that the cook has not touched', async () => {
     const { page } = await openDishWithRemakes();

@@ -5,18 +5,19 @@ import { StyleSheet, View } from 'react-native';
 import { Tag } from '@components/atomic/Tag';
 import type { Pin } from '@domain/entities';
 import { deduplicateLabels } from '@domain/pins';
+import { useIsNarrowWindow } from '@hooks/useIsNarrowWindow';
 import { layout } from '@styles/layout';
 
 interface PinTagsProps {
   pins: Pin[];
-  /** Further labels are only counted. */
-  maxLabelCount: number;
   /** Tags that come before the pins'. */
   children?: ReactNode;
 }
 
-export function PinTags({ pins, maxLabelCount, children }: PinTagsProps): ReactElement {
+/** The first labels of a remake's pins, and a count of the rest. */
+export function PinTags({ pins, children }: PinTagsProps): ReactElement {
   const { t } = useTranslation();
+  const maxLabelCount = useIsNarrowWindow() ? 1 : 2;
   const labels = deduplicateLabels(pins.map(pin => pin.label));
   const hiddenCount = labels.length - maxLabelCount;
   return (

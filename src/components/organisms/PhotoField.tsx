@@ -9,7 +9,6 @@ import { ErrorNotice } from '@components/molecules/ErrorNotice';
 import { PermissionNotice } from '@components/molecules/PermissionNotice';
 import { PhotoPlaceholder } from '@components/molecules/PhotoPlaceholder';
 import type { CoverPhoto } from '@domain/entities';
-import { FRAME_ASPECT_RATIO } from '@domain/geometry';
 import type { PhotoImport } from '@hooks/usePhotoImport';
 import { layout } from '@styles/layout';
 import { RADII, SPACING } from '@styles/metrics';
@@ -91,11 +90,11 @@ const styles = StyleSheet.create({
   row: { ...layout.row, gap: SPACING.md },
   preview: {
     width: 135,
-    maxWidth: '40%',
-    aspectRatio: FRAME_ASPECT_RATIO,
+    maxWidth: '38%',
+    height: 180,
     borderRadius: RADII.card,
     overflow: 'hidden',
   },
   actions: { flex: 1, gap: SPACING.md },
-  action: { justifyContent: 'flex-start' },
+  action: { justifyContent: 'flex-start', paddingRight: SPACING.sm },
 });

@@ -13,7 +13,7 @@ export const remakes = {
   morePins: '+{{count}}',
   dishPicker: {
     title: 'What did you cook?',
-    search: 'Find a dish',
+    search: 'Find or add a dish',
     addDish: 'A new dish',
     addNamedDish: 'Add “{{name}}” as a new dish',
     showMore: 'Show more dishes',

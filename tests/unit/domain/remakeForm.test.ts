@@ -1,4 +1,9 @@
-import { getLastNightDate, listPrefilledFields, parseCaptureDate } from '@domain/remakeForm';
+import {
+  getLastNightDate,
+  listPrefilledFields,
+  parseCaptureDate,
+  suggestDate,
+} from '@domain/remakeForm';
 
 describe('getLastNightDate', () => {
   it('returns the previous day at 03:59', () => {
@@ -40,5 +45,30 @@ describe('listPrefilledFields', () => {
     expect(listPrefilledFields({ pantryNote: 'Rye', methodNote: '' }, null)).toEqual([
       'methodNote',
     ]);
+  });
+});
+
+describe('suggestDate', () => {
+  const today = '2027-01-10';
+  const lastNightDate = '2027-01-09';
+
+  it('suggests the capture date of an older photo', () => {
+    expect(suggestDate(today, today, { capturedOn: '2027-01-05', lastNightDate })).toBe(
+      '2027-01-05'
+    );
+  });
+
+  it('suggests nothing once the capture date is chosen', () => {
+    const capturedOn = '2027-01-05';
+
+    expect(suggestDate(capturedOn, today, { capturedOn, lastNightDate: null })).toBeNull();
+  });
+
+  it('suggests last night for a photo taken after midnight', () => {
+    expect(suggestDate(today, today, { capturedOn: today, lastNightDate })).toBe(lastNightDate);
+  });
+
+  it('does not suggest today again after last night is chosen', () => {
+    expect(suggestDate(lastNightDate, today, { capturedOn: today, lastNightDate })).toBeNull();
   });
 });

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +14,7 @@ import { FormLayout } from '@components/templates/FormLayout';
 import type { Dish } from '@domain/entities';
 import { TEXT_LIMITS } from '@domain/text';
 import { useSaveDish } from '@hooks/useDish';
+import { useFormSubmission } from '@hooks/useFormSubmission';
 import { useLeaveConfirmation } from '@hooks/useLeaveConfirmation';
 import { usePhotoImport } from '@hooks/usePhotoImport';
 import { dishFormSchema } from '@schemas/dishFormSchema';
@@ -42,20 +43,12 @@ export function DishForm({ dish, onSaved }: DishFormProps): ReactElement {
       cover.onChange({ fileName, thumbnailFileName }),
   });
   const save = useSaveDish(initialDish);
-  const leaveConfirmation = useLeaveConfirmation(isDirty && !save.isSuccess);
+  const { submit, isSaving } = useFormSubmission(save, onSaved);
+  const leaveConfirmation = useLeaveConfirmation(isDirty && !isSaving);
 
-  // Leaving waits for the render that turns the leave confirmation off.
-  const handleSaved = useEffectEvent(onSaved);
-  useEffect(() => {
-    if (save.data) {
-      handleSaved(save.data);
-    }
-  }, [save.data]);
-
-  const isBusy = save.isPending || save.isSuccess;
   function submitForm(): void {
-    if (!isBusy && !photoImport.isImporting) {
-      void handleSubmit(values => save.mutate(values))();
+    if (!photoImport.isImporting) {
+      void handleSubmit(submit)();
     }
   }
 
@@ -68,7 +61,7 @@ export function DishForm({ dish, onSaved }: DishFormProps): ReactElement {
             {save.isError && <ErrorNotice error={save.error} />}
             <PillButton
               label={t('dishes.form.save')}
-              isLoading={isBusy}
+              isLoading={isSaving}
               isDisabled={photoImport.isImporting}
               onPress={submitForm}
             />

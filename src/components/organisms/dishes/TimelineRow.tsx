@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@components/atomic/AppText';
 import { IconAction } from '@components/atomic/IconAction';
+import { MediaImage } from '@components/atomic/MediaImage';
 import { Tag } from '@components/atomic/Tag';
 import { Touchable } from '@components/atomic/Touchable';
-import { FramedPhoto } from '@components/molecules/FramedPhoto';
 import { PinTags } from '@components/molecules/PinTags';
 import type { Attempt, Dish } from '@domain/entities';
 import { getNotePreview } from '@domain/remakeList';
@@ -16,8 +16,6 @@ import { MIN_TOUCH_SIZE, RADII, SPACING } from '@styles/metrics';
 import { formatDate } from '@translations/dateLabels';
 
 import { SyncErrorMark } from '../sync/SyncErrorMark';
-
-const THUMBNAIL_WIDTH = 78;
 
 interface TimelineRowProps {
   dish: Dish;
@@ -39,7 +37,7 @@ export function TimelineRow({
   return (
     <View style={styles.container}>
       <Touchable onPress={onPress} onLongPress={onOpenMenu} style={styles.row}>
-        <FramedPhoto remake={attempt} width={THUMBNAIL_WIDTH} borderRadius={RADII.field} />
+        <MediaImage fileName={attempt.photo.thumbnailFileName} style={styles.thumbnail} />
         <View style={styles.details}>
           <View style={styles.title}>
             <AppText variant='titleMedium'>{t('common.attempt', { attemptNumber })}</AppText>
@@ -52,7 +50,7 @@ export function TimelineRow({
               {notePreview}
             </AppText>
           )}
-          <PinTags pins={attempt.pins} maxLabelCount={2}>
+          <PinTags pins={attempt.pins}>
             {attempt.id === dish.bestRemakeId && (
               <Tag tone='secondary' icon='star' label={t('common.best')} />
             )}
@@ -77,6 +75,7 @@ export function TimelineRow({
 const styles = StyleSheet.create({
   container: { paddingVertical: SPACING.sm, gap: SPACING.xs },
   row: { flexDirection: 'row', gap: 14 },
+  thumbnail: { width: 78, height: 104, borderRadius: RADII.field },
   details: { flex: 1, gap: SPACING.xs },
   title: { ...layout.wrapRow, alignItems: 'baseline', rowGap: 0, paddingRight: MIN_TOUCH_SIZE },
   menuButton: { position: 'absolute', top: 0, right: 0, alignItems: 'flex-end' },

@@ -3,45 +3,37 @@ import { useTranslation } from 'react-i18next';
 
 import { InlineNotice } from '@components/molecules/InlineNotice';
 import type { CalendarDate } from '@domain/calendarDates';
+import { suggestDate, type DateHints } from '@domain/remakeForm';
 import { useToday } from '@hooks/useToday';
 import { formatDate } from '@translations/dateLabels';
 
-interface DateOfferProps {
+interface DateOfferProps extends DateHints {
   cookedOn: CalendarDate;
-  capturedOn: CalendarDate | null;
-  lastNightDate: CalendarDate | null;
   onAccept(date: CalendarDate): void;
 }
 
-/** Suggests a likelier date than `cookedOn`: the photo's, or last night's in the small hours. */
-export function DateOffer({
-  cookedOn,
-  capturedOn,
-  lastNightDate,
-  onAccept,
-}: DateOfferProps): ReactElement | null {
+export function DateOffer({ cookedOn, onAccept, ...hints }: DateOfferProps): ReactElement | null {
   const { t } = useTranslation();
   const today = useToday();
+  const date = suggestDate(cookedOn, today, hints);
 
-  if (lastNightDate && cookedOn === today && (capturedOn ?? today) >= lastNightDate) {
+  if (date === null) {
+    return null;
+  }
+  if (date === hints.lastNightDate) {
     return (
       <InlineNotice
         icon='weather-night'
         message={t('remakeForm.lastNightOffer')}
-        action={{ label: t('dates.lastNight'), onPress: () => onAccept(lastNightDate) }}
+        action={{ label: t('dates.lastNight'), onPress: () => onAccept(date) }}
       />
     );
   }
-  if (capturedOn && capturedOn !== cookedOn) {
-    return (
-      <InlineNotice
-        icon='calendar-outline'
-        message={t('remakeForm.captureDateOffer', {
-          date: formatDate(capturedOn, 'medium', today),
-        })}
-        action={{ label: t('remakeForm.useCaptureDate'), onPress: () => onAccept(capturedOn) }}
-      />
-    );
-  }
-  return null;
+  return (
+    <InlineNotice
+      icon='calendar-outline'
+      message={t('remakeForm.captureDateOffer', { date: formatDate(date, 'medium', today) })}
+      action={{ label: t('remakeForm.useCaptureDate'), onPress: () => onAccept(date) }}
+    />
+  );
 }

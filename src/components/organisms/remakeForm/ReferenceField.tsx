@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
+import { MediaImage } from '@components/atomic/MediaImage';
 import { PillButton } from '@components/atomic/PillButton';
 import { Sheet } from '@components/dialogs/Sheet';
-import { FramedPhoto } from '@components/molecules/FramedPhoto';
 import type { Attempt } from '@domain/entities';
 import type { RemakeFormState } from '@domain/remakeForm';
 import { useToday } from '@hooks/useToday';
@@ -13,8 +13,6 @@ import { formatAttemptLabel } from '@translations/dateLabels';
 
 import { AttemptPicker } from '../twinFrame/AttemptPicker';
 import { PickerField } from './PickerField';
-
-const THUMBNAIL_WIDTH = 30;
 
 interface ReferenceFieldProps {
   state: RemakeFormState;
@@ -44,7 +42,7 @@ export function ReferenceField({
         label={t('common.reference')}
         value={value ? formatAttemptLabel(value, today) : t('remakeForm.noReference')}
         leading={
-          value && <FramedPhoto remake={value} width={THUMBNAIL_WIDTH} borderRadius={SPACING.sm} />
+          value && <MediaImage fileName={value.photo.thumbnailFileName} style={styles.thumbnail} />
         }
         onPress={() => {
           Keyboard.dismiss();
@@ -72,3 +70,7 @@ export function ReferenceField({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  thumbnail: { width: 32, height: 38, borderRadius: SPACING.sm },
+});

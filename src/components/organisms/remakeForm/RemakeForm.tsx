@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +9,7 @@ import { ScreenHeader } from '@components/molecules/ScreenHeader';
 import { FormLayout } from '@components/templates/FormLayout';
 import type { CalendarDate } from '@domain/calendarDates';
 import type { RemakeFormState } from '@domain/remakeForm';
+import { useFormSubmission } from '@hooks/useFormSubmission';
 import { usePhotoImport } from '@hooks/usePhotoImport';
 import {
   usePreviousFormAttempt,
@@ -37,11 +38,11 @@ export function RemakeForm({ state, onSaved }: RemakeFormProps): ReactElement {
   const { control, setValue, reset, handleSubmit } = form;
   const previous = usePreviousFormAttempt(state, useWatch({ control, name: 'cookedOn' }));
   const save = useSaveRemakeForm(state);
+  const { submit, isSaving } = useFormSubmission(save, onSaved);
   const [capturedOn, setCapturedOn] = useState<CalendarDate | null>(null);
   const [isAskingAboutPins, setIsAskingAboutPins] = useState(false);
   const attemptNumber = remake?.attemptNumber ?? (previous.data?.attemptNumber ?? 0) + 1;
   const pinCount = remake?.pins.length ?? 0;
-  const isSaving = save.isPending || save.isSuccess;
 
   const photoImport = usePhotoImport({
     recoveryTarget: target,
@@ -51,14 +52,6 @@ export function RemakeForm({ state, onSaved }: RemakeFormProps): ReactElement {
       setIsAskingAboutPins(pinCount > 0);
     },
   });
-
-  // Leaving waits for the render without `DraftAutosave`, which would ask about the draft.
-  const handleSaved = useEffectEvent(onSaved);
-  useEffect(() => {
-    if (save.data) {
-      handleSaved(save.data);
-    }
-  }, [save.data]);
 
   function answerPinQuestion(keepsPins: boolean): void {
     setValue('keepsPins', keepsPins);
@@ -91,7 +84,7 @@ export function RemakeForm({ state, onSaved }: RemakeFormProps): ReactElement {
               error={save.error}
               isSaving={isSaving}
               isDisabled={photoImport.isImporting}
-              onSubmit={() => void handleSubmit(values => save.mutate(values))()}
+              onSubmit={() => void handleSubmit(submit)()}
             />
           </>
         }

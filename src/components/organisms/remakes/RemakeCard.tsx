@@ -56,7 +56,7 @@ export function RemakeCard({ comparison, searchText }: RemakeCardProps): ReactEl
               {[attemptLabel, getNotePreview(remake)].filter(Boolean).join(' · ')}
             </AppText>
           )}
-          {remake.pins.length > 0 && <PinTags pins={remake.pins} maxLabelCount={2} />}
+          {remake.pins.length > 0 && <PinTags pins={remake.pins} />}
         </View>
       </Touchable>
       <Touchable
