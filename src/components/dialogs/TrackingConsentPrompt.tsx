@@ -31,8 +31,7 @@ export function TrackingConsentPrompt(): ReactElement | null {
   useEffect(() => clearTrackingPromptRequest, []);
 
   function storeAnswer(answer: 'granted' | 'denied'): void {
-    clearTrackingPromptRequest();
-    setConsent(answer);
+    setConsent(answer, { onSettled: clearTrackingPromptRequest });
   }
 
   if (!isDue || trackingPrompt) {
