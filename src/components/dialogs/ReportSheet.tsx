@@ -12,11 +12,7 @@ import { getSnapshotErrorMessage } from '@translations/plazaLabels';
 
 import { Sheet } from './Sheet';
 
-const REASONS = [
-  { reason: 'spam', icon: 'bullhorn-outline' },
-  { reason: 'offensive', icon: 'emoticon-angry-outline' },
-  { reason: 'other', icon: 'help-circle-outline' },
-] as const;
+const REASONS: ReportReason[] = ['spam', 'offensive', 'other'];
 
 interface ReportSheetProps {
   snapshotId: string;
@@ -32,10 +28,10 @@ export function ReportSheet({ snapshotId, onClose }: ReportSheetProps): ReactEle
     <Sheet title={t('plaza.report.title')} isDismissible={!report.isPending} onClose={onClose}>
       <AppText color='onSurfaceVariant'>{t('plaza.report.message')}</AppText>
       <View role='radiogroup' aria-label={t('plaza.report.reasonLabel')} style={styles.rows}>
-        {REASONS.map(({ reason, icon }) => (
+        {REASONS.map(reason => (
           <ListRow
             key={reason}
-            icon={icon}
+            icon={reason === selectedReason ? 'radiobox-marked' : 'radiobox-blank'}
             title={t(`plaza.report.reasons.${reason}.title`)}
             description={t(`plaza.report.reasons.${reason}.description`)}
             isSelected={reason === selectedReason}

@@ -50,6 +50,7 @@ export function SnapshotViewer({ snapshot, onClose }: SnapshotViewerProps): Reac
                 cachePolicy='memory'
                 allowDownscaling={false}
                 alt=''
+                aria-hidden
                 pointerEvents='none'
                 style={layout.fill}
               />

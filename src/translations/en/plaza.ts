@@ -2,7 +2,7 @@ export const plaza = {
   refresh: 'Refresh',
   loadMore: 'More posts',
   offline: 'Offline. These are the last posts you loaded.',
-  offlineMessage: 'The Plaza needs a connection. It loads as soon as you are back online.',
+  offlineMessage: 'Posts need a connection. They load as soon as you are back online.',
   feed: {
     emptyTitle: 'The Plaza is quiet',
     emptyMessage:

@@ -43,7 +43,13 @@ export function JpegPreview({ preview, aspectRatio, label }: JpegPreviewProps): 
       <View style={[styles.frame, frame]}>
         {preview.data ? (
           <View accessible role='img' aria-label={label} style={layout.fill}>
-            <Image source={preview.data.uri} cachePolicy='none' alt='' style={layout.fill} />
+            <Image
+              source={preview.data.uri}
+              cachePolicy='none'
+              alt=''
+              aria-hidden
+              style={layout.fill}
+            />
           </View>
         ) : (
           <View

@@ -87,9 +87,7 @@ export function PostForm({
         isInSheet
         onChange={event => saveCaption.mutate(event.nativeEvent.text)}
       />
-      {!isOnline && (
-        <InlineNotice tone='warning' icon='cloud-off-outline' message={t('plaza.post.offline')} />
-      )}
+      {!isOnline && <InlineNotice icon='cloud-off-outline' message={t('plaza.post.offline')} />}
       {isOnline && error && (
         <ErrorNotice
           error={error}

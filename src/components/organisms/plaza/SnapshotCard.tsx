@@ -36,7 +36,7 @@ export function SnapshotCard({
       <View style={[styles.footer, { borderTopColor: colors.outlineVariant }]}>
         <View style={styles.text}>
           <View style={styles.heading}>
-            <AppText variant='labelLarge' style={styles.name}>
+            <AppText variant='labelLarge' numberOfLines={1} style={styles.name}>
               {dishName}
             </AppText>
             <AppText variant='bodySmall' color='onSurfaceVariant'>

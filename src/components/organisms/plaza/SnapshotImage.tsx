@@ -57,6 +57,7 @@ export function SnapshotImage({ snapshot, onEnlarge, style }: SnapshotImageProps
         recyclingKey={snapshot.id}
         cachePolicy='memory'
         alt=''
+        aria-hidden
         pointerEvents='none'
         style={layout.fill}
       />
