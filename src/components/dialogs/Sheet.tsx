@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@components/atomic/AppText';
 import { IconAction } from '@components/atomic/IconAction';
 import { useBackButton } from '@hooks/useBackButton';
+import { useModalOverlay } from '@hooks/useModalOverlay';
 import { layout } from '@styles/layout';
 import { GUTTER, RADII, SPACING } from '@styles/metrics';
 import { useAppTheme } from '@styles/theme';
@@ -44,8 +45,11 @@ export function Sheet({
   const modalRef = useRef<BottomSheetModal>(null);
   const topInset = insets.top + SPACING.lg;
 
+  const requestClose = () => isDismissible && onClose();
+
   useEffect(() => modalRef.current?.present(), []);
-  useBackButton(() => isDismissible && onClose());
+  useBackButton(requestClose);
+  useModalOverlay();
 
   function handleDismiss(): void {
     // The library also reports the closing that follows an unmount, when the ref is null.
@@ -94,6 +98,7 @@ export function Sheet({
           <View
             role='dialog'
             aria-modal
+            onAccessibilityEscape={requestClose}
             aria-label={title}
             style={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}
           >

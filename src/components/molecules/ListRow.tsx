@@ -14,6 +14,8 @@ export interface ListRowProps {
   /** Text at the right. */
   value?: string;
   trailing?: ReactNode;
+  /** What a screen reader says for `trailing`. */
+  trailingLabel?: string;
   /** Shows a chevron, for a row that opens another screen. */
   isLink?: boolean;
   isDestructive?: boolean;
@@ -29,6 +31,7 @@ export function ListRow({
   icon,
   value,
   trailing,
+  trailingLabel,
   isLink,
   isDestructive,
   isDisabled,
@@ -62,7 +65,7 @@ export function ListRow({
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
-      aria-label={[title, description, value].filter(Boolean).join(', ')}
+      aria-label={[title, description, value, trailingLabel].filter(Boolean).join(', ')}
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
@@ -80,7 +83,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 14,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
+    paddingVertical: 10,
   },
   value: { maxWidth: '45%', textAlign: 'right' },
 });

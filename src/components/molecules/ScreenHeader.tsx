@@ -54,5 +54,5 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 6 },
-  titles: { flex: 1, paddingHorizontal: SPACING.xs },
+  titles: { flex: 1, paddingLeft: SPACING.xs, paddingRight: 10 },
 });

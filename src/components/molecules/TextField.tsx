@@ -5,6 +5,7 @@ import { Pressable, StyleSheet, TextInput, View, type TextInputProps } from 'rea
 
 import { AppText } from '@components/atomic/AppText';
 import { getTextLength } from '@domain/text';
+import { useAnnouncement } from '@hooks/useAnnouncement';
 import { layout } from '@styles/layout';
 import { RADII, SPACING } from '@styles/metrics';
 import { useAppTheme } from '@styles/theme';
@@ -47,6 +48,7 @@ export function TextField({
   const showsCounter = maxLength !== undefined && length >= maxLength * COUNTER_THRESHOLD;
   const isTooLong = showsCounter && length > maxLength;
   const error = isTooLong ? t('common.tooLong') : errorMessage;
+  useAnnouncement(error);
   const idleBorderColor = isFocused ? colors.primary : colors.outlineVariant;
   const borderColor = error ? colors.error : idleBorderColor;
 

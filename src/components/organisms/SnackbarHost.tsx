@@ -1,10 +1,12 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { AppText } from '@components/atomic/AppText';
 import { Touchable } from '@components/atomic/Touchable';
+import { useAnnouncement } from '@hooks/useAnnouncement';
 import { expireSnackbar, runSnackbarAction, snackbarStore } from '@stores/snackbarStore';
 import { layout } from '@styles/layout';
 import { GUTTER, MIN_TOUCH_SIZE, RADII, SPACING } from '@styles/metrics';
@@ -19,6 +21,7 @@ export function SnackbarHost(): ReactElement | null {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const message = useStore(snackbarStore, state => state.message);
+  useAnnouncement(message?.text);
 
   useEffect(() => {
     if (!message) {
@@ -36,9 +39,12 @@ export function SnackbarHost(): ReactElement | null {
     return null;
   }
   return (
-    <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+    >
       <View style={[styles.snackbar, { backgroundColor: colors.inverseSurface }]}>
-        <AppText role='alert' aria-live='polite' color='inverseOnSurface' style={styles.text}>
+        <AppText role='alert' color='inverseOnSurface' style={styles.text}>
           {message.text}
         </AppText>
         {message.action && (
@@ -49,7 +55,7 @@ export function SnackbarHost(): ReactElement | null {
           </Touchable>
         )}
       </View>
-    </View>
+    </KeyboardStickyView>
   );
 }
 

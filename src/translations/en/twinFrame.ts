@@ -24,7 +24,7 @@ export const twinFrame = {
   tools: { pins: 'Pins', ghosts: 'Ghosts', crop: 'Crop', alignment: 'Line up', height: 'Height' },
   unrated: 'Rate',
   ratingLabel: '{{quality}}: {{rating}}',
-  notRated: 'not rated',
+
   ratingQuestion: '{{quality}} against Try {{attemptNumber}}',
   ratedAgainst: 'Rated against Try {{attemptNumber}}.',
   ratedAgainstDeleted: 'Rated against a try that was deleted.',

@@ -13,7 +13,7 @@ async function pressRepeatedly(name: string, pressCount: number) {
 it('asks for a reference on a first remake', async () => {
   await renderTwinFrame([{}]);
 
-  expect(screen.getByRole('button', { name: 'Pick a reference' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Pick a reference/ })).toBeOnTheScreen();
 });
 
 it('disables the ghost toggle when the reference has no pins', async () => {
@@ -51,7 +51,7 @@ it('changes the reference from the filmstrip', async () => {
 it('stores a rating with the remake that it compares with', async () => {
   const { loadRemake, remakeIds } = await renderTwinFrame();
 
-  await pressControl('Color: not rated');
+  await pressControl('Color: Rate');
   await pressControl('Darker', 'radio');
   await screen.findByRole('button', { name: 'Color: Darker' });
 
@@ -63,7 +63,7 @@ it('stores a rating with the remake that it compares with', async () => {
 
 it('names the rated try after the reference changes', async () => {
   await renderTwinFrame([{}, {}, {}]);
-  await pressControl('Height: not rated');
+  await pressControl('Height: Rate');
   await pressControl('Taller', 'radio');
 
   await pressControl(/^Change reference/);
@@ -90,7 +90,7 @@ it('marks the remake as the best try', async () => {
 it('moves the wipe divider by an accessibility action', async () => {
   await renderTwinFrame();
   await pressControl('Wipe', 'radio');
-  const divider = screen.getByRole('slider', { name: 'Wipe divider' });
+  const divider = screen.getByRole('adjustable', { name: 'Wipe divider' });
 
   await fireEvent(divider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Tag } from '@components/atomic/Tag';
@@ -45,6 +45,7 @@ export function PinEditorView({ comparison, initialPinId }: PinEditorViewProps):
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(state => state.height);
   const editor = usePinEditor(remake, initialPinId);
   const ghosts = useGhostPins(comparison);
   const labels = usePinLabels();
@@ -75,6 +76,7 @@ export function PinEditorView({ comparison, initialPinId }: PinEditorViewProps):
   };
   const paneWidth = room ? fitPaneWidth(room) : 0;
   const panelHeight = size ? size.height - getPaneSize(paneWidth).height : 0;
+  const maxPanelHeight = (size?.height ?? 0) - Math.max(0, keyboardHeight - insets.bottom);
   const panel = { backgroundColor: colors.surface, paddingBottom: insets.bottom };
 
   return (
@@ -108,7 +110,12 @@ export function PinEditorView({ comparison, initialPinId }: PinEditorViewProps):
             )}
             <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.panelAnchor}>
               {draft ? (
-                <View style={[panel, { minHeight: panelHeight, maxHeight: size.height }]}>
+                <View
+                  style={[
+                    panel,
+                    { minHeight: Math.min(panelHeight, maxPanelHeight), maxHeight: maxPanelHeight },
+                  ]}
+                >
                   <PinFormPanel
                     key={draft.id}
                     editor={editor}

@@ -7,6 +7,7 @@ import { AppText } from '@components/atomic/AppText';
 import { ChoiceChip } from '@components/atomic/ChoiceChip';
 import { FormTextField } from '@components/molecules/FormTextField';
 import { TEXT_LIMITS } from '@domain/text';
+import { useAnnouncement } from '@hooks/useAnnouncement';
 import type { PinLabels } from '@hooks/usePinLabels';
 import type { PinFormValues } from '@schemas/pinSchema';
 import { GUTTER, SPACING } from '@styles/metrics';
@@ -21,6 +22,8 @@ export function PinLabelPicker({ control, labels }: PinLabelPickerProps): ReactE
   const { field, fieldState } = useController({ control, name: 'label' });
   const [leadingLabel, setLeadingLabel] = useState(field.value);
   const [isTyping, setIsTyping] = useState(false);
+  const errorMessage = !isTyping && fieldState.error ? t('pins.labelRequired') : undefined;
+  useAnnouncement(errorMessage);
 
   // Few chips fit without scrolling, so the likeliest come first.
   const { presets, recent } = labels;
@@ -73,9 +76,9 @@ export function PinLabelPicker({ control, labels }: PinLabelPickerProps): ReactE
           enterKeyHint='done'
         />
       )}
-      {!isTyping && fieldState.error && (
+      {errorMessage && (
         <AppText role='alert' variant='bodySmall' color='error'>
-          {t('pins.labelRequired')}
+          {errorMessage}
         </AppText>
       )}
     </View>

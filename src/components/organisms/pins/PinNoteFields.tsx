@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@components/atomic/AppText';
 import { IconAction } from '@components/atomic/IconAction';
@@ -31,7 +31,6 @@ export function PinNoteFields({ control }: PinNoteFieldsProps): ReactElement {
   const tonal = { backgroundColor: colors.surfaceVariant };
 
   async function startRecording(): Promise<void> {
-    Keyboard.dismiss();
     setIsRecording(await microphone.request());
   }
 

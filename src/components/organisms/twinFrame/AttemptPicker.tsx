@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { AppText } from '@components/atomic/AppText';
 import { Tag } from '@components/atomic/Tag';
@@ -89,6 +90,8 @@ export function AttemptPicker({
     <View role='radiogroup' aria-label={t('common.reference')} style={styles.strip}>
       <FlashList
         horizontal
+        // Inside a sheet, only Gesture Handler's scroll view wins over the sheet's drag on Android.
+        renderScrollComponent={ScrollView}
         data={attempts}
         keyExtractor={attempt => attempt.id}
         renderItem={renderAttempt}

@@ -20,7 +20,7 @@ import { formatPaneLabel, type PaneRole } from './paneLabels';
 import { getPairedPaneWidth, PanePair } from './PanePair';
 
 /** Below this height of the photo area, the overview would be too small to drag, and is left out. */
-const MIN_HEIGHT_FOR_OVERVIEW = 360;
+const MIN_HEIGHT_FOR_OVERVIEW = 340;
 
 interface CropEditorProps {
   comparison: Comparison;

@@ -60,7 +60,8 @@ export function Divider({
     <GestureDetector gesture={pan}>
       <Animated.View
         accessible
-        role='slider'
+        // iOS makes a view adjustable for this role only, not for `role='slider'`.
+        accessibilityRole='adjustable'
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={100}

@@ -26,7 +26,6 @@ export function EmptyReferencePane({
   const text = { maxFontSizeMultiplier: COMPACT_TEXT_SCALE, style: layout.centerText };
   return (
     <Touchable
-      aria-label={t('twinFrame.pickReference')}
       onPress={onPress}
       style={[styles.pane, getPaneSize(width), { backgroundColor: colors.surface }]}
     >

@@ -65,8 +65,11 @@ const styles = StyleSheet.create({
   heldPane: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   swap: {
     position: 'absolute',
-    left: SPACING.md,
-    bottom: SPACING.xs,
+    left: SPACING.sm,
+    // Clears the zoom button.
+    right: MIN_TOUCH_SIZE + SPACING.md,
+    alignItems: 'flex-start',
+    bottom: SPACING.sm,
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
   },

@@ -47,7 +47,7 @@ export function PaneCaptions({
       <View style={styles.half}>
         {onPickReference ? (
           <Touchable
-            aria-label={`${t('twinFrame.changeReference')}, ${referenceLabel}`}
+            aria-label={`${t('twinFrame.changeReference')}: ${referenceLabel}`}
             onPress={onPickReference}
             style={styles.caption}
           >

@@ -36,7 +36,7 @@ export function PaneTag({ role, attempt, paneWidth, onPickReference }: PaneTagPr
   }
   return (
     <Touchable
-      aria-label={t('twinFrame.changeReference')}
+      aria-label={`${t('twinFrame.changeReference')}: ${label}`}
       onPress={onPickReference}
       style={[styles.corner, styles.left]}
     >

@@ -33,7 +33,7 @@ export function RatingTile({
   const { colors } = useAppTheme();
   const { icon, color } = APPEARANCES[rating ?? 'unrated'];
   const name = t(`common.qualities.${quality}.name`);
-  const word = rating && t(`common.qualities.${quality}.${rating}`);
+  const word = rating ? t(`common.qualities.${quality}.${rating}`) : t('twinFrame.unrated');
   // With large text the four tiles form two rows.
   const flexBasis = useWindowDimensions().fontScale > COMPACT_TEXT_SCALE ? '45%' : '22%';
   const borderColor = isExpanded ? colors.primary : colors.surface;
@@ -41,7 +41,7 @@ export function RatingTile({
     <Touchable
       aria-label={t('twinFrame.ratingLabel', {
         quality: name,
-        rating: word ?? t('twinFrame.notRated'),
+        rating: word,
       })}
       aria-expanded={isExpanded}
       onPress={onPress}
@@ -53,7 +53,7 @@ export function RatingTile({
       <View style={styles.value}>
         {icon && <AppIcon name={icon} size={14} color={color} />}
         <AppText variant='labelMedium' color={color}>
-          {word ?? t('twinFrame.unrated')}
+          {word}
         </AppText>
       </View>
     </Touchable>

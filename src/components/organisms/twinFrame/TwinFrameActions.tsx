@@ -76,6 +76,7 @@ export function TwinFrameActions({ comparison }: TwinFrameActionsProps): ReactEl
             title: t(`exportFiles.types.${type}`),
             description: t(`twinFrame.exportDescriptions.${type}`),
             trailing: <CoinAmount amount={EXPORT_COSTS[type]} />,
+            trailingLabel: t('coins.count', { count: EXPORT_COSTS[type] }),
             onPress: () => setOpenSheet(type),
           }))}
         />
