@@ -17,7 +17,7 @@ export function SavedPhotosSection({ systemUi }: { systemUi: FakeSystemUi }): Re
       <View style={styles.photos}>
         {savedPhotos.map(photo => (
           <Pressable key={photo.uri} role='button' onPress={() => void systemUi.showFile(photo)}>
-            <Image source={photo.uri} alt={photo.name} style={styles.photo} />
+            <Image source={photo.uri} accessibilityLabel={photo.name} style={styles.photo} />
           </Pressable>
         ))}
       </View>

@@ -30,7 +30,12 @@ export function FakeShareSheet({ file, onClose }: FakeShareSheetProps): ReactEle
               style={{ flex: 1, border: 0 }}
             />
           ) : (
-            <Image source={file.uri} alt={file.name} contentFit='contain' style={styles.image} />
+            <Image
+              source={file.uri}
+              accessibilityLabel={file.name}
+              contentFit='contain'
+              style={styles.image}
+            />
           )}
         </View>
         <Text variant='bodyMedium' style={styles.name}>

@@ -13,10 +13,9 @@ export function FakeViewfinder({ ref, style, onReady, onError }: ViewfinderProps
     takePhoto: async () => ({ uri: Asset.fromModule(cameraScene).uri, exifDateTime: null }),
   }));
   return (
-    <View style={style}>
+    <View aria-hidden style={style}>
       <Image
         source={cameraScene}
-        alt='Camera preview'
         style={StyleSheet.absoluteFill}
         onLoad={onReady}
         onError={event => onError(new Error(event.error))}
