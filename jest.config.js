@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const expoPreset = require('jest-expo/jest-preset');
 
 const { compilerOptions } = require('./tsconfig.json');
@@ -38,6 +40,8 @@ const [expoIgnorePattern, ...otherIgnorePatterns] = expoPreset.transformIgnorePa
 
 module.exports = {
   testTimeout: 120_000,
+  // An end-to-end worker also runs a browser and a server, and spends much of its time waiting.
+  maxWorkers: Math.max(2, Math.floor(availableParallelism() / 2)),
   workerIdleMemoryLimit: '1GB',
   projects: [
     {
