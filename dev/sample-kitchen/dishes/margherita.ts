@@ -33,7 +33,7 @@ export const margherita: SampleDish = {
       pantryNote: '500 g 00 flour\n325 g water\nSan Marzano, fior di latte',
       methodNote: '24 h cold ferment\nSteel on the middle rack, broiler on',
       vsLastNote: 'First real spots. The base stays crisp to the tip.',
-      pins: [{ label: 'Crisp', x: 0.7, y: 0.72, note: 'Steel heated for a full hour' }],
+      pins: [{ label: 'Crisp', x: 0.4, y: 0.77, note: 'Steel heated for a full hour' }],
       ratings: { blistering: 'more', gloss: 'same', color: 'more', height: 'more' },
     },
     {

@@ -23,14 +23,22 @@ export function PinTags({ pins, children }: PinTagsProps): ReactElement {
   return (
     <View style={styles.tags}>
       {children}
-      {labels.slice(0, maxLabelCount).map(label => (
-        <Tag key={label} label={label} />
-      ))}
-      {hiddenCount > 0 && <Tag label={t('remakes.morePins', { count: hiddenCount })} />}
+      <View style={styles.labels}>
+        {labels.slice(0, maxLabelCount).map(label => (
+          <Tag key={label} label={label} />
+        ))}
+        {hiddenCount > 0 && (
+          <View>
+            <Tag label={t('remakes.morePins', { count: hiddenCount })} />
+          </View>
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   tags: { ...layout.wrapRow, gap: 6 },
+  // One line, on which long labels shrink and the count does not.
+  labels: { ...layout.row, gap: 6, maxWidth: '100%' },
 });

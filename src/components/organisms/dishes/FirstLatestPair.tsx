@@ -27,7 +27,7 @@ export function FirstLatestPair({ first, latest }: FirstLatestPairProps): ReactE
   const hasOneAttempt = first.id === latest.id;
   return (
     <Touchable
-      aria-label={t('dishes.detail.openLatest')}
+      aria-label={t(hasOneAttempt ? 'dishes.detail.openFirst' : 'dishes.detail.openLatest')}
       onPress={() => navigation.navigate('TwinFrame', { remakeId: latest.id })}
       onLayout={handleLayout}
       style={styles.pair}
