@@ -17,6 +17,11 @@ export async function createObservedGraphics() {
         return decodedImages.at(-1);
       },
     },
+    // As on a phone, a mask filter cannot be disposed.
+    MaskFilter: {
+      MakeBlur: (...options) =>
+        Object.assign(skia.MaskFilter.MakeBlur(...options), { dispose: undefined }),
+    },
     ParagraphBuilder: {
       Make(style, fontProvider) {
         const builder = skia.ParagraphBuilder.Make(style, fontProvider);

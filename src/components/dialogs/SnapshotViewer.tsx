@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconAction } from '@components/atomic/IconAction';
 import { useBackButton } from '@hooks/useBackButton';
 import { useImageZoom } from '@hooks/useImageZoom';
+import { useModalOverlay } from '@hooks/useModalOverlay';
 import { useSnapshotImageUri } from '@hooks/useSnapshotImage';
 import type { Snapshot } from '@hooks/useSnapshotList';
 import { DARK_COLORS } from '@styles/colors';
@@ -32,10 +33,17 @@ export function SnapshotViewer({ snapshot, onClose }: SnapshotViewerProps): Reac
   const zoom = useImageZoom(edgeLength, { width, height }, onClose);
   const control = { color: 'onPhotoScrim', style: styles.control } as const;
   useBackButton(onClose);
+  useModalOverlay();
 
   return (
     <Portal>
-      <View role='dialog' aria-modal aria-label={snapshot.dishName} style={styles.backdrop}>
+      <View
+        role='dialog'
+        aria-modal
+        onAccessibilityEscape={onClose}
+        aria-label={snapshot.dishName}
+        style={styles.backdrop}
+      >
         <StatusBar style='light' />
         <GestureDetector gesture={zoom.gesture}>
           <View collapsable={false} style={[layout.fill, layout.center]}>

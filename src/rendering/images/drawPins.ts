@@ -2,7 +2,7 @@ import type { SkPaint } from '@shopify/react-native-skia';
 import { BlurStyle } from '@shopify/react-native-skia/lib/module/skia/types';
 
 import type { Remake } from '@domain/entities';
-import { getPaneSize, mapPhotoToPane } from '@domain/geometry';
+import { convertPaneToPixels, getPaneSize, mapPhotoToPane } from '@domain/geometry';
 import { filterPinsInCrop } from '@domain/pins';
 
 import { createPaint, drawPill, type Drawing } from './Drawing';
@@ -16,9 +16,8 @@ function createShadowPaint(drawing: Drawing): SkPaint {
   const { skia } = drawing.graphics;
   const paint = createPaint(drawing, 'onPhotoLabel');
   paint.setAlphaf(SHADOW.opacity);
-  paint.setMaskFilter(
-    drawing.track(skia.MaskFilter.MakeBlur(BlurStyle.Normal, SHADOW.blurSigma, true))
-  );
+  // Not tracked: despite its type, the native MaskFilter has no `dispose`.
+  paint.setMaskFilter(skia.MaskFilter.MakeBlur(BlurStyle.Normal, SHADOW.blurSigma, true));
   return paint;
 }
 
@@ -26,10 +25,10 @@ function createShadowPaint(drawing: Drawing): SkPaint {
 export function drawPins(drawing: Drawing, remake: Remake, pane: Pane): void {
   const { canvas } = drawing;
   const paneSize = getPaneSize(pane.width);
-  const pins = filterPinsInCrop(remake.pins, remake, pane.crop).map(pin => {
-    const { x, y } = mapPhotoToPane(pin, remake, pane.crop);
-    return { label: pin.label, anchor: { x: x * paneSize.width, y: y * paneSize.height } };
-  });
+  const pins = filterPinsInCrop(remake.pins, remake, pane.crop).map(pin => ({
+    label: pin.label,
+    anchor: convertPaneToPixels(mapPhotoToPane(pin, remake, pane.crop), pane.width),
+  }));
   const { style, labels } = layoutPinMarks(drawing, pins, paneSize);
   const { dotRadius, isLegend } = style;
   const shadowPaint = createShadowPaint(drawing);
