@@ -15,7 +15,7 @@ import type { TestServer } from './startTestServer';
 /** `route` is the method and path, such as `PUT /remakes/<id>`. `send` performs the request. */
 export type Interceptor = (route: string, send: () => Promise<Response>) => Promise<Response>;
 
-export const passThrough: Interceptor = (_route, send) => send();
+const passThrough: Interceptor = (_route, send) => send();
 
 export const dropRequest: Interceptor = () => Promise.reject(new TypeError('request dropped'));
 

@@ -107,8 +107,9 @@ export const EDIT_WEIGHTS = {
 };
 
 /** On a phone without remakes, adds one instead. */
-export async function applyEdit(editName: string, actor: Actor) {
+export async function applyEdit(editName: string, actor: Actor, preferredRemakeId?: string) {
   const remakes = await listRemakes(actor.phone.kitchen);
-  const remake = remakes[actor.seed % remakes.length];
+  const remake =
+    remakes.find(({ id }) => id === preferredRemakeId) ?? remakes[actor.seed % remakes.length];
   await (remake ? REMAKE_EDITS[editName](actor, remake) : addDishWithRemake(actor));
 }

@@ -5,7 +5,6 @@ import {
   dropRequest,
   loseReply,
   openSyncPhone,
-  passThrough,
   readLog,
   synchronizeInTurn,
   type SyncPhone,
@@ -34,10 +33,10 @@ const editArbitrary = fc.record({
 
 /** What happens to one request of a pass. `edit` and `otherPhoneSyncs` occur while it is in flight. */
 const requestEventArbitrary = fc.oneof(
-  { weight: 4, arbitrary: fc.constant({ type: 'succeed' as const }) },
+  { weight: 2, arbitrary: fc.constant({ type: 'succeed' as const }) },
   { weight: 2, arbitrary: fc.constant({ type: 'loseReply' as const }) },
   fc.record({ type: fc.constantFrom('drop' as const, 'otherPhoneSyncs' as const) }),
-  editArbitrary
+  { weight: 2, arbitrary: editArbitrary }
 );
 
 const stepArbitrary = fc.record({
@@ -48,7 +47,8 @@ const stepArbitrary = fc.record({
       weight: 5,
       arbitrary: fc.record({
         type: fc.constant('sync' as const),
-        requestEvents: fc.array(requestEventArbitrary, { maxLength: 5 }),
+        writeEvents: fc.array(requestEventArbitrary, { minLength: 1, maxLength: 4 }),
+        otherEvents: fc.array(requestEventArbitrary, { maxLength: 2 }),
       }),
     },
     {
@@ -81,19 +81,20 @@ async function runStep(phones: SyncPhone[], ledger: Ledger, step: Step) {
   if (action.type === 'resolve') return resolveConflicts({ ...actor, seed: action.seed });
   if (action.type !== 'sync') return phone.restart();
 
-  const events = [...action.requestEvents];
+  const [writeEvents, otherEvents] = [[...action.writeEvents], [...action.otherEvents]];
   phone.intercept('', async (route, send) => {
     // Downloads run in the background, in no fixed order.
-    const event = route.startsWith('GET /media') ? undefined : events.shift();
+    if (route.startsWith('GET /media')) return send();
+    const event = (/^(PUT|DELETE)/.test(route) ? writeEvents : otherEvents).shift();
     if (event?.type === 'drop') return dropRequest(route, send);
     if (event?.type === 'loseReply') return loseReply(route, send);
     if (event?.type === 'otherPhoneSyncs')
       await phones[(phoneIndex + 1) % phones.length].synchronize();
     if (event?.type === 'edit') {
       tickClock();
-      await applyEdit(event.name, { ...actor, seed: event.seed });
+      await applyEdit(event.name, { ...actor, seed: event.seed }, route.split('/').at(-1));
     }
-    return passThrough(route, send);
+    return send();
   });
   await phone.synchronize();
   phone.stopIntercepting();
