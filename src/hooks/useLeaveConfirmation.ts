@@ -1,6 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 
 export interface LeaveConfirmation {
   confirm(): void;
@@ -12,10 +11,7 @@ export function useLeaveConfirmation(isRequired: boolean): LeaveConfirmation | n
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(isRequired, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
+  usePreventRemove(isRequired, ({ data }) => setBlockedAction(data.action));
 
   return (
     blockedAction && {

@@ -9,6 +9,7 @@ import type { PickedPhoto } from '@adapters/photos';
 import { ScreenHeader } from '@components/molecules/ScreenHeader';
 import type { Attempt } from '@domain/entities';
 import { useBackButton } from '@hooks/useBackButton';
+import { useModalOverlay } from '@hooks/useModalOverlay';
 import { layout } from '@styles/layout';
 import { DARK_THEME } from '@styles/theme';
 
@@ -26,12 +27,15 @@ export function OverlayCamera({ reference, onCapture, onClose }: OverlayCameraPr
   const insets = useSafeAreaInsets();
   const title = t('remakeForm.photo.matchReference');
   useBackButton(onClose);
+  useModalOverlay();
   return (
     <Portal theme={DARK_THEME}>
       <StatusBar style='light' />
       <View
         role='dialog'
         aria-modal
+        accessibilityViewIsModal
+        onAccessibilityEscape={onClose}
         aria-label={title}
         style={[styles.backdrop, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
       >

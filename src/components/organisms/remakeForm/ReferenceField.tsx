@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { MediaImage } from '@components/atomic/MediaImage';
 import { PillButton } from '@components/atomic/PillButton';
@@ -44,10 +44,7 @@ export function ReferenceField({
         leading={
           value && <MediaImage fileName={value.photo.thumbnailFileName} style={styles.thumbnail} />
         }
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsSheetOpen(true);
-        }}
+        onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
         <Sheet title={t('remakeForm.pickReference')} onClose={() => setIsSheetOpen(false)}>

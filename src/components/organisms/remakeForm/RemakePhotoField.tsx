@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { InlineNotice } from '@components/molecules/InlineNotice';
 import type { Attempt } from '@domain/entities';
@@ -28,7 +27,6 @@ export function RemakePhotoField({
   const [isCameraOpen, setIsCameraOpen] = useState(false);
 
   async function openOverlayCamera(): Promise<void> {
-    Keyboard.dismiss();
     setIsCameraOpen(await photoImport.cameraPermission.request());
   }
 
