@@ -1,8 +1,10 @@
 import { toCalendarDate } from '@domain/calendarDates';
+import { blockSnapshotAuthor } from '@services/plaza/snapshotActions';
 
 import { addDish, getButton } from '../support/e2e/logSteps';
 import { openPhone } from '../support/e2e/openPhone';
 import { addRemake } from '../support/logRecords';
+import { publishAsOtherCooks } from '../support/plazaFixtures';
 import { seedServerKitchen } from '../support/seedServerKitchen';
 import { openSyncPhone } from '../support/syncPhone';
 import { waitUntil } from '../support/waitUntil';
@@ -78,6 +80,22 @@ describe('Settings', () => {
     expect(await heading.evaluate(element => getComputedStyle(element).color)).toBe(
       'rgb(243, 239, 232)'
     );
+  });
+
+  it('brings a hidden cook’s posts back to the Plaza', async () => {
+    const { page, server, signIn } = await openPhone();
+    const [snapshot] = await publishAsOtherCooks(server, ['Open crumb.'], 'Rye');
+    const { kitchen, email } = await openSyncPhone(server);
+    await blockSnapshotAuthor(kitchen, snapshot.id);
+    await signIn(email);
+    await openAccountRow(page, 'Settings');
+
+    await getButton(page, 'Hidden cooks, 1 cook').click();
+    await getButton(page, 'Show their posts').click();
+
+    await getButton(page, 'Back').click();
+    await page.getByRole('tab', { name: 'Plaza' }).click();
+    await page.getByRole('article', { name: 'Rye' }).waitFor();
   });
 
   it('warns about unsynced work before signing out', async () => {
