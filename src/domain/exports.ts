@@ -27,6 +27,8 @@ export interface ExportRecord {
   sourceId: string;
   /** The dish's name or the week's dates, kept for after the source is deleted. */
   title: string;
+  /** `Try 3 and Try 4`; null for an export of a dish or a week. */
+  attemptLabel: string | null;
   /** What recipients see. The file is in the export's own directory. */
   fileName: string;
   status: ExportStatus;

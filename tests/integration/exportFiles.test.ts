@@ -210,7 +210,7 @@ describe('file names', () => {
     ['remakeSheet', 'Margherita', 'Margherita – Try 2.pdf'],
     ['pair', 'Mac/cheese', 'Mac cheese – Try 1 and Try 2.jpg'],
     ['chapterStrip', '???', 'Twinplate – Chapter strip.jpg'],
-    ['weekBoard', 'Margherita', '4 – 10 January 2027 – Week board.pdf'],
+    ['weekBoard', 'Margherita', '4 – 10 January 2027 – Week board sheet.pdf'],
   ])('names a %s of "%s" "%s"', async (type, dishName, expectedName) => {
     const { dishId, remakeId } = await addDishWithRemakes(kitchen, dishName);
 

@@ -11,6 +11,7 @@ CREATE TABLE `exports` (
 	`request` text NOT NULL,
 	`source_id` text NOT NULL,
 	`title` text NOT NULL,
+	`attempt_label` text,
 	`file_name` text NOT NULL,
 	`status` text NOT NULL,
 	`render_count` integer NOT NULL,

@@ -10,6 +10,7 @@ export const exportRecords = sqliteTable(
     request: text({ mode: 'json' }).$type<ExportRequest>().notNull(),
     sourceId: text().notNull(),
     title: text().notNull(),
+    attemptLabel: text(),
     fileName: text().notNull(),
     status: text({ enum: EXPORT_STATUSES }).notNull(),
     renderCount: integer().notNull(),

@@ -1,4 +1,4 @@
-import type { ExportRecord } from '@domain/exports';
+import { isPdfExport, type ExportRecord } from '@domain/exports';
 import { sanitizeFileName } from '@domain/fileNames';
 import { getIsoWeekId } from '@domain/isoWeeks';
 import { i18n } from '@translations/i18n';
@@ -6,40 +6,36 @@ import { formatWeekRange } from '@translations/weekLabels';
 
 import type { ExportSource } from './exportSource';
 
-type ExportNames = Pick<ExportRecord, 'sourceId' | 'title' | 'fileName'>;
+type ExportNames = Pick<ExportRecord, 'sourceId' | 'title' | 'attemptLabel' | 'fileName'>;
 
-function getNameStem(title: string): string {
-  return sanitizeFileName(title) || i18n.t('common.appName');
-}
-
-export function getExportNames(source: ExportSource): ExportNames {
+function describeSource(source: ExportSource): Omit<ExportNames, 'fileName'> {
   switch (source.type) {
     case 'remakeSheet':
     case 'pair': {
       const { dish, remake, reference } = source.comparison;
       const { attemptNumber } = remake;
-      const suffix =
+      const attemptLabel =
         source.type === 'pair' && reference
-          ? i18n.t('exportFiles.fileSuffixes.pair', {
+          ? i18n.t('exportFiles.attemptPair', {
               attemptNumber,
               referenceNumber: reference.attemptNumber,
             })
-          : i18n.t('exportFiles.fileSuffixes.remakeSheet', { attemptNumber });
-      return { sourceId: remake.id, title: dish.name, fileName: getNameStem(dish.name) + suffix };
+          : i18n.t('common.attempt', { attemptNumber });
+      return { sourceId: remake.id, title: dish.name, attemptLabel };
     }
-    case 'chapterStrip': {
-      const { id, name } = source.dish;
-      const suffix = i18n.t('exportFiles.fileSuffixes.chapterStrip');
-      return { sourceId: id, title: name, fileName: getNameStem(name) + suffix };
-    }
+    case 'chapterStrip':
+      return { sourceId: source.dish.id, title: source.dish.name, attemptLabel: null };
     case 'weekBoard': {
       const title = formatWeekRange(source.weekStart);
-      const suffix = i18n.t('exportFiles.fileSuffixes.weekBoard');
-      return {
-        sourceId: getIsoWeekId(source.weekStart),
-        title,
-        fileName: getNameStem(title) + suffix,
-      };
+      return { sourceId: getIsoWeekId(source.weekStart), title, attemptLabel: null };
     }
   }
+}
+
+export function getExportNames(source: ExportSource): ExportNames {
+  const description = describeSource(source);
+  const stem = sanitizeFileName(description.title) || i18n.t('common.appName');
+  const suffix = description.attemptLabel ?? i18n.t(`exportFiles.types.${source.type}`);
+  const extension = isPdfExport(source.type) ? 'pdf' : 'jpg';
+  return { ...description, fileName: `${stem} – ${suffix}.${extension}` };
 }

@@ -31,6 +31,8 @@ export const coins = {
   history: {
     title: 'History',
     offline: 'Your history loads when you’re back online.',
+    loadFailed: 'Your history didn’t load.',
+    incomplete: 'Some of your history may be missing.',
     welcome: 'Welcome coins',
     purchase: 'Coin pack',
     refund: 'Refund: {{type}}',

@@ -5,6 +5,7 @@ export const exportFiles = {
     chapterStrip: 'Chapter strip',
     weekBoard: 'Week board sheet',
   },
+  attemptPair: 'Try {{referenceNumber}} and Try {{attemptNumber}}',
   buttonLabel: '{{label}}, {{cost}} coins',
 
   cost: 'Cost',
@@ -49,8 +50,8 @@ export const exportFiles = {
       message: 'Log a remake of this dish, and its Chapter strip starts here.',
     },
     emptyWeek: {
-      title: 'Nothing cooked this week',
-      message: 'Log a remake, or turn the board back to an earlier week.',
+      title: 'Nothing cooked in this week',
+      message: 'Log a remake, or turn the board to another week.',
     },
   },
 
@@ -68,7 +69,6 @@ export const exportFiles = {
     emptyMessage:
       'Export from Twin Frame, a dish or your week board. Your files stay here to share again.',
     openDishes: 'Go to Dishes',
-    details: '{{date}} · {{fileName}}',
     share: 'Share',
     shareLabel: 'Share {{summary}}',
     finishLabel: 'Finish {{summary}}',
@@ -91,14 +91,6 @@ export const exportFiles = {
       'You paid {{coinCount}} coins, but this phone has nothing to show for them. Take them back, unless you are still exporting on another phone.',
     offerConfirm: 'Return {{coinCount}} coins',
     offerCancel: 'Not now',
-  },
-
-  /** Each follows the dish's name or the week's dates. */
-  fileSuffixes: {
-    remakeSheet: ' – Try {{attemptNumber}}.pdf',
-    pair: ' – Try {{referenceNumber}} and Try {{attemptNumber}}.jpg',
-    chapterStrip: ' – Chapter strip.jpg',
-    weekBoard: ' – Week board.pdf',
   },
 
   /** Text printed in the PDFs. */

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@components/atomic/Card';
 import { PillButton } from '@components/atomic/PillButton';
 import { Skeleton } from '@components/atomic/Skeleton';
-import { ErrorNotice } from '@components/molecules/ErrorNotice';
 import { InlineNotice } from '@components/molecules/InlineNotice';
 import type { CoinLedger } from '@hooks/useCoinLedger';
 import { useIsOnline } from '@hooks/useIsOnline';
@@ -39,9 +38,13 @@ export function LedgerHistory({
         </Card>
       )}
       {query.isError && isOnline && (
-        <ErrorNotice
-          error={query.error}
-          onRetry={query.isFetchNextPageError ? loadNextPage : () => void query.refetch()}
+        <InlineNotice
+          icon='history'
+          message={t(`coins.history.${entries ? 'incomplete' : 'loadFailed'}`)}
+          action={{
+            label: t('common.retry'),
+            onPress: query.isFetchNextPageError ? loadNextPage : () => void query.refetch(),
+          }}
         />
       )}
       {query.hasNextPage && !query.isError && (

@@ -52,7 +52,7 @@ export function PackTile({
       style={[styles.tile, surface]}
     >
       <View style={styles.amount}>
-        <CoinIcon />
+        <CoinIcon size={14} />
         <AppText variant='titleLarge' maxFontSizeMultiplier={COMPACT_TEXT_SCALE}>
           {coinCount}
         </AppText>
@@ -74,5 +74,5 @@ export function PackTile({
 
 const styles = StyleSheet.create({
   tile: { ...PACK_TILE_FRAME, ...layout.center, borderWidth: 1, padding: SPACING.xs },
-  amount: { ...layout.wrapRow, justifyContent: 'center', gap: 6 },
+  amount: { ...layout.wrapRow, justifyContent: 'center', gap: SPACING.xs },
 });

@@ -42,7 +42,7 @@ export function ExportRow({
   const typeName = t(`exportFiles.types.${request.type}`);
   const date = formatDate(toCalendarDate(new Date(record.createdAt)), 'short', today);
   const details = isCompleted
-    ? t('exportFiles.list.details', { date, fileName })
+    ? [record.attemptLabel, date].filter(Boolean).join(' · ')
     : t(`exportFiles.list.${status === 'refunding' ? 'refunding' : 'unfinished'}`);
   const summary = [record.title, typeName, details].join(', ');
 
@@ -74,12 +74,7 @@ export function ExportRow({
           </AppText>
           <AppText variant='bodySmall'>{typeName}</AppText>
           {isCompleted ? (
-            <AppText
-              variant='bodySmall'
-              color='onSurfaceVariant'
-              numberOfLines={1}
-              ellipsizeMode='middle'
-            >
+            <AppText variant='bodySmall' color='onSurfaceVariant'>
               {details}
             </AppText>
           ) : (
