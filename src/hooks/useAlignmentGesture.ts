@@ -1,5 +1,4 @@
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
-import { scheduleOnRN } from 'react-native-worklets';
 
 import {
   clampAlignment,
@@ -14,16 +13,11 @@ import { useTouchCentroid } from './useTouchCentroid';
 
 /** Drag, pinch and twist, over a pane that shows the whole frame. */
 export function useAlignmentGesture(
-  { live, settle }: LiveValue<Alignment>,
+  { live, release }: LiveValue<Alignment>,
   photo: Size,
   paneWidth: number
 ): ComposedGesture {
   const { centroid, trackTouches } = useTouchCentroid();
-
-  function handleEnd(): void {
-    'worklet';
-    scheduleOnRN(settle, live.get());
-  }
 
   const pan = Gesture.Pan()
     .withTestId('alignment-pan')
@@ -37,7 +31,7 @@ export function useAlignmentGesture(
       const offsetY = alignment.offsetY + change.y;
       live.set(clampAlignment({ ...alignment, offsetX, offsetY }));
     })
-    .onEnd(handleEnd);
+    .onEnd(release);
 
   const pinch = Gesture.Pinch()
     .onTouchesMove(trackTouches)
@@ -48,7 +42,7 @@ export function useAlignmentGesture(
       const scale = alignment.scale * scaleChange;
       live.set(pivotAlignment({ photo, alignment }, { scale }, pivot));
     })
-    .onEnd(handleEnd);
+    .onEnd(release);
 
   const rotation = Gesture.Rotation()
     .onChange(({ rotationChange }) => {
@@ -58,7 +52,7 @@ export function useAlignmentGesture(
       const rotationRadians = alignment.rotationRadians + rotationChange;
       live.set(pivotAlignment({ photo, alignment }, { rotationRadians }, pivot));
     })
-    .onEnd(handleEnd);
+    .onEnd(release);
 
   return Gesture.Simultaneous(pan, pinch, rotation);
 }

@@ -1,5 +1,4 @@
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
-import { scheduleOnRN } from 'react-native-worklets';
 
 import { convertPixelsToPane, moveCrop, resizeCrop, type Crop } from '@domain/geometry';
 
@@ -15,15 +14,10 @@ interface CropGestureOptions {
 
 /** Pinch and pan that move the photo under the fingers by changing the crop that shows it. */
 export function useCropGesture(
-  { live, settle }: LiveValue<Crop>,
+  { live, release }: LiveValue<Crop>,
   { paneWidth, isPanEnabled }: CropGestureOptions
 ): ComposedGesture {
   const { centroid, trackTouches } = useTouchCentroid();
-
-  function handleEnd(): void {
-    'worklet';
-    scheduleOnRN(settle, live.get());
-  }
 
   const pan = Gesture.Pan()
     .enabled(isPanEnabled)
@@ -34,7 +28,7 @@ export function useCropGesture(
       const change = convertPixelsToPane({ x: changeX, y: changeY }, paneWidth);
       live.set(moveCrop(crop, { x: -change.x * crop.w, y: -change.y * crop.h }));
     })
-    .onEnd(handleEnd);
+    .onEnd(release);
 
   const pinch = Gesture.Pinch()
     .withTestId('crop-pinch')
@@ -46,7 +40,7 @@ export function useCropGesture(
       const anchor = convertPixelsToPane({ x: x % paneWidth, y }, paneWidth);
       live.set(resizeCrop(crop, crop.w / scaleChange, anchor));
     })
-    .onEnd(handleEnd);
+    .onEnd(release);
 
   return Gesture.Simultaneous(pan, pinch);
 }

@@ -29,9 +29,8 @@ export function IconAction({
 }: IconActionProps): ReactElement {
   return (
     <Touchable
-      role={isChecked === undefined ? 'button' : 'switch'}
       aria-label={label}
-      aria-checked={isChecked}
+      isChecked={isChecked}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.action, style]}

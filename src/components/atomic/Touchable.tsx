@@ -8,14 +8,22 @@ import {
 } from 'react-native';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
+  /** Makes the control a switch. */
+  isChecked?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: a button by default, dimmed while pressed or disabled. */
-export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactElement {
+export function Touchable({
+  isChecked,
+  style,
+  disabled,
+  ...pressableProps
+}: TouchableProps): ReactElement {
   return (
     <Pressable
-      role='button'
+      role={isChecked === undefined ? 'button' : 'switch'}
+      aria-checked={isChecked}
       disabled={disabled}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...pressableProps}

@@ -1,12 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
 
 import { AppIcon } from '@components/atomic/AppIcon';
 import { AppText } from '@components/atomic/AppText';
 import { Touchable } from '@components/atomic/Touchable';
+import { AttemptFilmstrip } from '@components/molecules/AttemptFilmstrip';
 import { FramedPhoto } from '@components/molecules/FramedPhoto';
 import { InlineNotice } from '@components/molecules/InlineNotice';
 import type { Attempt } from '@domain/entities';
@@ -56,7 +55,7 @@ export function StripAttemptPicker({
     }
   }
 
-  function renderAttempt({ item: attempt }: { item: Attempt }): ReactElement {
+  function renderAttempt(attempt: Attempt): ReactElement {
     const isSelected = selectedIds.includes(attempt.id);
     return (
       <Touchable
@@ -97,16 +96,7 @@ export function StripAttemptPicker({
         </AppText>
       </View>
       <View style={styles.filmstrip}>
-        <FlashList
-          horizontal
-          data={pages.data}
-          keyExtractor={attempt => attempt.id}
-          renderItem={renderAttempt}
-          // On Android, only Gesture Handler's scroll view scrolls inside a bottom sheet.
-          renderScrollComponent={ScrollView}
-          showsHorizontalScrollIndicator={false}
-          onEndReached={() => pages.hasNextPage && void pages.fetchNextPage()}
-        />
+        <AttemptFilmstrip attempts={pages.data ?? []} pages={pages} renderAttempt={renderAttempt} />
       </View>
       {limit && <InlineNotice message={t(`exportFiles.picker.${limit}`, { maxCount })} />}
     </View>

@@ -1,12 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
 
 import { AppText } from '@components/atomic/AppText';
 import { Tag } from '@components/atomic/Tag';
 import { Touchable } from '@components/atomic/Touchable';
+import { AttemptFilmstrip } from '@components/molecules/AttemptFilmstrip';
 import { FramedPhoto } from '@components/molecules/FramedPhoto';
 import type { Attempt, Dish } from '@domain/entities';
 import { useAttempt, useDishAttempts } from '@hooks/useRemake';
@@ -46,7 +45,7 @@ export function AttemptPicker({
   const attemptsById = new Map(ordered.map(attempt => [attempt.id, attempt]));
   const attempts = [...attemptsById.values()].filter(attempt => attempt.id !== excludedRemakeId);
 
-  function renderAttempt({ item: attempt }: { item: Attempt }): ReactElement {
+  function renderAttempt(attempt: Attempt): ReactElement {
     const isSelected = attempt.id === selectedRemakeId;
     const marks = [
       ...(attempt.id === previous?.id ? [t('twinFrame.last')] : []),
@@ -88,17 +87,7 @@ export function AttemptPicker({
 
   return (
     <View role='radiogroup' aria-label={t('common.reference')} style={styles.strip}>
-      <FlashList
-        horizontal
-        // Inside a sheet, only Gesture Handler's scroll view wins over the sheet's drag on Android.
-        renderScrollComponent={ScrollView}
-        data={attempts}
-        keyExtractor={attempt => attempt.id}
-        renderItem={renderAttempt}
-        showsHorizontalScrollIndicator={false}
-        maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={() => pages.hasNextPage && void pages.fetchNextPage()}
-      />
+      <AttemptFilmstrip attempts={attempts} pages={pages} renderAttempt={renderAttempt} />
     </View>
   );
 }

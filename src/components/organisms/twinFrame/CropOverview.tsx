@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 
 import { FramedPhoto } from '@components/molecules/FramedPhoto';
 import type { Remake } from '@domain/entities';
@@ -30,12 +29,7 @@ interface CropOverviewProps {
 export function CropOverview({ remake, crop, width }: CropOverviewProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const { live, settle } = crop;
-
-  function handleEnd(): void {
-    'worklet';
-    scheduleOnRN(settle, live.get());
-  }
+  const { live, release } = crop;
 
   const pan = Gesture.Pan()
     .minDistance(0)
@@ -44,13 +38,13 @@ export function CropOverview({ remake, crop, width }: CropOverviewProps): ReactE
       'worklet';
       live.set(moveCrop(live.get(), convertPixelsToPane({ x: changeX, y: changeY }, width)));
     })
-    .onEnd(handleEnd);
+    .onEnd(release);
   const pinch = Gesture.Pinch()
     .onChange(({ scaleChange }) => {
       'worklet';
       live.set(resizeCrop(live.get(), live.get().w * scaleChange, CENTER));
     })
-    .onEnd(handleEnd);
+    .onEnd(release);
 
   const rectangleStyle = useAnimatedStyle(() => {
     const origin = convertPaneToPixels(live.get(), width);

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 
 import { AppIcon } from '@components/atomic/AppIcon';
 import { clamp } from '@domain/geometry';
@@ -27,7 +26,7 @@ interface DividerProps {
 export function Divider({
   label,
   axis,
-  position: { live, settled, settle },
+  position: { live, settled, settle, release },
   travel,
 }: DividerProps): ReactElement {
   const { colors } = useAppTheme();
@@ -40,10 +39,7 @@ export function Divider({
       'worklet';
       live.set(clamp(live.get() + (isVertical ? changeX : changeY) / travel, 0, 1));
     })
-    .onEnd(() => {
-      'worklet';
-      scheduleOnRN(settle, live.get());
-    });
+    .onEnd(release);
 
   const offsetStyle = useAnimatedStyle(() => {
     const offset = live.get() * travel - MIN_TOUCH_SIZE / 2;

@@ -45,9 +45,8 @@ export function FlipView({ referencePane, remakePane }: FlipViewProps): ReactEle
         </View>
       </GestureDetector>
       <Touchable
-        role='switch'
         aria-label={t('twinFrame.flipLabel')}
-        aria-checked={isSwapped}
+        isChecked={isSwapped}
         onPress={() => setIsSwapped(!isSwapped)}
         style={styles.swap}
       >

@@ -37,9 +37,8 @@ export function ToolButton({
   const { background, foreground } = isPrimary ? APPEARANCES.primary : secondaryAppearance;
   return (
     <Touchable
-      role={isChecked === undefined ? 'button' : 'switch'}
       aria-label={label}
-      aria-checked={isChecked}
+      isChecked={isChecked}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={styles.tool}
