@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 
 import { createDeviceAdapters } from '@adapters/device/createDeviceAdapters';
@@ -6,6 +7,9 @@ import { parseReleaseSettings } from '@adapters/device/releaseSettings';
 import { createAppServices } from '@services/appServices';
 
 import { App } from './src/App';
+
+// The app hides the splash screen once its first screen is ready.
+void preventAutoHideAsync();
 
 // Expo inlines a variable only where it is spelled out in full.
 const settings = parseReleaseSettings({

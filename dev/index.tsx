@@ -1,6 +1,10 @@
 import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { lazy, Suspense, type ReactElement } from 'react';
 import { Platform } from 'react-native';
+
+// The app hides the splash screen once its first screen is ready.
+void preventAutoHideAsync();
 
 // Each branch imports modules that throw on the other platform, so only one may be evaluated.
 const PlatformRoot = lazy(async () => {

@@ -1,7 +1,27 @@
-import { CameraView } from 'expo-camera';
+import { CameraView, type CameraCapturedPicture } from 'expo-camera';
+import { Image } from 'expo-image';
+import { ImageManipulator } from 'expo-image-manipulator';
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
 
 import type { ViewfinderProps } from '../photos';
+import { getCaptureRotationDegrees } from './captureRotation';
+import { saveContextAsJpeg } from './imageEncoder';
+
+const PROBE_SIZE = { maxWidth: 64, maxHeight: 64 };
+
+/** Returns the URI of the capture as the viewfinder showed it. */
+async function rotateToViewfinder(picture: CameraCapturedPicture): Promise<string> {
+  // `picture.width` is the stored width on Android, and the displayed one on iOS.
+  const probe = await Image.loadAsync(picture.uri, PROBE_SIZE);
+  const isLandscape = probe.width > probe.height;
+  probe.release();
+
+  const exif = picture.exif as Record<string, unknown> | undefined;
+  const degrees = getCaptureRotationDegrees(exif?.Orientation, isLandscape);
+  if (degrees === 0) return picture.uri;
+  const context = ImageManipulator.manipulate(picture.uri).rotate(degrees);
+  return (await saveContextAsJpeg(context, 1)).uri;
+}
 
 export function CameraViewfinder({ ref, style, onReady, onError }: ViewfinderProps): ReactElement {
   const camera = useRef<CameraView>(null);
@@ -9,8 +29,8 @@ export function CameraViewfinder({ ref, style, onReady, onError }: ViewfinderPro
   useImperativeHandle(ref, () => ({
     async takePhoto() {
       if (!camera.current) throw new Error('takePhoto was called after the camera unmounted');
-      const { uri } = await camera.current.takePictureAsync();
-      return { uri, exifDateTime: null };
+      const picture = await camera.current.takePictureAsync({ exif: true });
+      return { uri: await rotateToViewfinder(picture), exifDateTime: null };
     },
   }));
 

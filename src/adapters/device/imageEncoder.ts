@@ -1,25 +1,33 @@
 import { Image, type ImageRef } from 'expo-image';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, SaveFormat, type ImageManipulatorContext } from 'expo-image-manipulator';
 
 import type { EncodedImage, ImageEncoder, JpegOptions } from '../photos';
 import { toPhotoError } from './fileErrors';
 
-async function saveAsJpeg(source: ImageRef, options: JpegOptions): Promise<EncodedImage> {
-  const context = ImageManipulator.manipulate(source);
+/** Releases `context`, which holds a decoded copy of the image. */
+export async function saveContextAsJpeg(
+  context: ImageManipulatorContext,
+  quality: number
+): Promise<EncodedImage> {
   try {
-    // The decoder's size limit is a hint, so the exact limit is applied here.
-    if (Math.max(source.width, source.height) * source.scale > options.maxEdgeLength) {
-      const longEdge = source.width > source.height ? 'width' : 'height';
-      context.resize({ [longEdge]: options.maxEdgeLength });
-    }
     const image = await context.renderAsync();
     const { uri, width, height } = await image
-      .saveAsync({ format: SaveFormat.JPEG, compress: options.quality })
+      .saveAsync({ format: SaveFormat.JPEG, compress: quality })
       .finally(() => image.release());
     return { uri, width, height };
   } finally {
     context.release();
   }
+}
+
+async function saveAsJpeg(source: ImageRef, options: JpegOptions): Promise<EncodedImage> {
+  const context = ImageManipulator.manipulate(source);
+  // The decoder's size limit is a hint, so the exact limit is applied here.
+  if (Math.max(source.width, source.height) * source.scale > options.maxEdgeLength) {
+    const longEdge = source.width > source.height ? 'width' : 'height';
+    context.resize({ [longEdge]: options.maxEdgeLength });
+  }
+  return saveContextAsJpeg(context, options.quality);
 }
 
 export const imageEncoder: ImageEncoder = {
