@@ -1,14 +1,11 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Profiler } from 'react';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { loadAttempt } from '@services/log/comparisonService';
 import { ghostPinStore } from '@stores/ghostPinStore';
 
-import { App } from '../../src/App';
 import { createTestPhone } from './createTestPhone';
 import { addDish, addRemake } from './logFixtures';
-
-jest.mock('expo-audio', () => ({ RecordingPresets: {} }));
+import { renderApp } from './renderApp';
 
 const VIEW_SIZE = { x: 0, y: 0, width: 390, height: 620 };
 
@@ -48,13 +45,9 @@ export async function renderTwinFrame(remakes = [{}, {}], phoneOptions = {}) {
   }
 
   const onRender = jest.fn();
-  await render(
-    <Profiler id='app' onRender={onRender}>
-      <App services={phone.services} />
-    </Profiler>
-  );
+  await renderApp(phone, onRender);
   await pressControl(/^Margherita/);
-  await pressControl('Open the latest try in Twin Frame');
+  await pressControl(/open the latest try in Twin Frame/);
   await screen.findByRole('button', { name: 'Post to Plaza' });
   await layOutViews();
   return {

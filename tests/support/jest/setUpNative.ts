@@ -1,3 +1,6 @@
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { act } from 'react';
+
 import { runCleanups } from '../cleanups';
 
 // The preset stubs `fetch` and its classes; the tests call a real server with Node's.
@@ -39,11 +42,16 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 // TanStack Query keeps unused results for minutes, on timers that would keep Jest from exiting.
-require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
+timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
   setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
   clearTimeout,
   clearInterval,
 });
+
+// Query results arrive between a test's own steps. Outside `waitFor`, React expects them in `act`.
+notifyManager.setNotifyFunction(notify =>
+  globalThis.IS_REACT_ACT_ENVIRONMENT ? act(() => void notify()) : notify()
+);
 
 afterAll(runCleanups);
