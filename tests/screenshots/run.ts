@@ -30,7 +30,7 @@ function parseOptions() {
   const { values } = parseArgs({
     options: {
       screen: { type: 'string', default: '' },
-      width: { type: 'string', multiple: true, default: ['390', '320', '820'] },
+      width: { type: 'string', multiple: true, default: ['320', '390', '820'] },
       theme: { type: 'string', multiple: true, default: ['light', 'dark'] },
       readme: { type: 'boolean' },
       help: { type: 'boolean' },

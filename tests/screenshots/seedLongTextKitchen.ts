@@ -15,7 +15,8 @@ import { getSamplePhotoPath } from '../support/repositoryPaths';
 import type { TestServer } from '../support/startTestServer';
 import { openSyncPhone } from '../support/syncPhone';
 
-const EMAIL = 'a.cook.with.an.unusually.long.address.and.no.spaces@kitchen.mail.example.com';
+export const LONG_EMAIL =
+  'a.cook.with.an.unusually.long.address.and.no.spaces@kitchen.mail.example.com';
 
 /** Repeats or cuts `text` to exactly the field's limit. */
 export function fillToLimit(text: string, field: keyof typeof TEXT_LIMITS) {
@@ -54,7 +55,7 @@ async function addLongRemake(
 
 /** Uploads a dish with two remakes and a Plaza post, every text at its limit. Returns the address. */
 export async function seedLongTextKitchen(server: TestServer) {
-  const { kitchen, synchronize } = await openSyncPhone(server, EMAIL);
+  const { kitchen, synchronize } = await openSyncPhone(server, LONG_EMAIL);
   // One unbroken word of the widest letter.
   await addDish(kitchen, 'W'.repeat(TEXT_LIMITS.dishName));
   const dish = await addDish(
@@ -71,5 +72,5 @@ export async function seedLongTextKitchen(server: TestServer) {
     caption: fillToLimit('Two whole days in the fridge made all the difference.', 'caption'),
     jpegBytes: await renderCompositeJpeg(kitchen, comparison, PLAZA_COMPOSITE_OPTIONS),
   });
-  return EMAIL;
+  return LONG_EMAIL;
 }

@@ -1,5 +1,10 @@
+import type { Kitchen } from '@services/Kitchen';
+
+import { addRemake, editRemake, listRemakes } from '../../support/logRecords';
+import { openSyncPhone } from '../../support/syncPhone';
 import type { Driver } from '../createDriver';
 import { defineScenes } from '../Scene';
+import { fillToLimit, LONG_EMAIL } from '../seedLongTextKitchen';
 import { defineNetworkFaultScenes, defineReadFaultScenes, LONG_DISH } from './sharedSteps';
 
 const openAccount = (driver: Driver) => driver.openTab('Me');
@@ -8,6 +13,13 @@ const openBackup = (driver: Driver) => driver.openTab('Me', /^Backup, /);
 
 async function makeUnsyncedChange(driver: Driver) {
   await driver.pressButtons(LONG_DISH, 'Actions for Try 2', /best/, 'Back');
+}
+
+async function editOnOtherPhone(driver: Driver, edit: (kitchen: Kitchen) => Promise<unknown>) {
+  const { kitchen, synchronize } = await openSyncPhone(driver.server, LONG_EMAIL);
+  await synchronize();
+  await edit(kitchen);
+  await synchronize();
 }
 
 export const accountScenes = defineScenes({
@@ -64,6 +76,25 @@ export const accountScenes = defineScenes({
       await driver.setSwitches({ isOffline: true });
       await makeUnsyncedChange(driver);
       await driver.openTab('Me', 'Settings', 'Sign out');
+    },
+    async 'backup-restoring'(driver) {
+      await driver.holdRequests('/media');
+      await editOnOtherPhone(driver, kitchen => addRemake(kitchen, { cookedOn: '2020-01-01' }));
+      await openBackup(driver);
+      await driver.waitForText('Restoring');
+    },
+    // Last, because the conflict stays open.
+    async 'backup-conflict'(driver) {
+      await driver.setSwitches({ isOffline: true });
+      await driver.pressButtons(LONG_DISH, 'Actions for Try 2', 'Edit remake');
+      await driver.fillField('Method', fillToLimit('Fold it twice, and bake.', 'remakeNote'));
+      await driver.pressButtons('Save changes');
+      await editOnOtherPhone(driver, async kitchen => {
+        const [latest] = await listRemakes(kitchen);
+        await editRemake(kitchen, latest.id, { methodNote: 'No folds. Rest it overnight.' });
+      });
+      await driver.setSwitches({ isOffline: false });
+      await driver.waitForText('Which method note?');
     },
   },
 });

@@ -4,19 +4,28 @@ import { defineReadFaultScenes, LONG_DISH, SAMPLE_DISH } from './sharedSteps';
 
 const openRemakeForm = (driver: Driver) => driver.pressButtons(SAMPLE_DISH, 'New remake');
 
+async function searchDishes(driver: Driver, searchText: string, expectedText: string) {
+  await driver.page.getByRole('searchbox').fill(searchText);
+  await driver.waitForText(expectedText);
+}
+
 export const logScenes = defineScenes({
   empty: {
     'dishes-empty': async () => {},
     'dishForm-empty': driver => driver.pressButtons('Add dish'),
     'dishForm-invalid': driver => driver.pressButtons('Add dish', 'Save dish'),
+    async 'dishForm-denied'(driver) {
+      await driver.setSwitches({ deniedPermissions: ['camera'] });
+      await driver.pressButtons('Add dish', 'Camera');
+    },
     'remakes-empty': driver => driver.openTab('Remakes'),
   },
   sample: {
     'dishes-full': async () => {},
     ...defineReadFaultScenes('dishes', driver => driver.restartApp()),
     'dishes-offline': driver => driver.setSwitches({ isOffline: true }),
-    'dishes-search': driver => driver.page.getByRole('searchbox').fill('crisp'),
-    'dishes-noMatch': driver => driver.page.getByRole('searchbox').fill('soufflé'),
+    'dishes-search': driver => searchDishes(driver, 'crisp', 'Crisp'),
+    'dishes-noMatch': driver => searchDishes(driver, 'soufflé', 'Nothing found'),
     'dishes-sort': driver => driver.pressButtons(/^Sort dishes/),
     'dishDetail-full': driver => driver.pressButtons(/^Country sourdough/),
     ...defineReadFaultScenes('dishDetail', driver => driver.pressButtons(SAMPLE_DISH)),

@@ -32,6 +32,10 @@ export const twinFrameScenes = defineScenes({
     'alignmentEditor-full': driver => openTwinFrame(driver, SAMPLE_DISH, 'Line up'),
     'pinEditor-full': driver => openTwinFrame(driver, SAMPLE_DISH, 'Pins'),
     'pinEditor-form': driver => openTwinFrame(driver, SAMPLE_DISH, 'Pins', /^Edit Blistered/),
+    async 'pinEditor-recording'(driver) {
+      await openTwinFrame(driver, SAMPLE_DISH, 'Pins', 'Add pin', 'Record voice note');
+      await driver.waitForText('Stop and keep');
+    },
     async 'pinEditor-denied'(driver) {
       await driver.setSwitches({ deniedPermissions: ['microphone'] });
       await openTwinFrame(driver, SAMPLE_DISH, 'Pins', 'Add pin', 'Record voice note');
