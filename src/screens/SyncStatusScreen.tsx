@@ -15,7 +15,7 @@ export function SyncStatusScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={t('sync.title')} />
-      <ScrollView contentContainerStyle={layout.scrollContent}>
+      <ScrollView tabIndex={0} contentContainerStyle={layout.scrollContent}>
         <BackupStatusCard />
         <BackupDetails />
         <AppText variant='bodySmall' color='onSurfaceVariant' style={layout.gutter}>

@@ -62,6 +62,7 @@ export function ExportRow({
               source={thumbnailUri}
               recyclingKey={record.id}
               alt=''
+              aria-hidden
               style={StyleSheet.absoluteFill}
             />
           ) : (
