@@ -31,7 +31,7 @@ it('keeps two remakes with their crop, pin and adopted ghost across a restart', 
 
   await phone.reload();
   await getButton(page, /^Pancakes/).click();
-  await getButton(page, 'Open the latest try in Twin Frame').click();
+  await getButton(page, /open the latest try/).click();
   await getPane(page, 'Reference').waitFor();
 
   expect([await locatePin('Fluffy'), await locatePin('Crisp')]).toEqual(positionsBeforeRestart);

@@ -10,7 +10,7 @@ import {
 import { deleteSnapshot } from '@services/plaza/snapshotActions';
 import { loadSnapshotPage } from '@services/plaza/snapshotListService';
 
-import { createTestPhone } from '../support/createTestPhone';
+import { createTestPhone, launchTestPhone } from '../support/createTestPhone';
 import { addDishWithRemakes } from '../support/exportFixtures';
 import { createPost } from '../support/plazaFixtures';
 import { startTestServer } from '../support/startTestServer';
@@ -36,16 +36,32 @@ async function publishWithLostReply(kitchen, post) {
   kitchen.api.eject(middleware);
 }
 
+/** Delays the phone's media requests until the returned function is called. */
+function holdMediaDownloads({ adapters: { network } }) {
+  const { fetch } = network;
+  let releaseDownloads;
+  const release = new Promise(resolve => (releaseDownloads = resolve));
+  network.fetch = async (request, init) => {
+    if (request.url.includes('/media/')) await release;
+    return fetch(request, init);
+  };
+  return releaseDownloads;
+}
+
 it('publishes a composite whose photos are first downloaded from another phone’s backup', async () => {
   const firstPhone = await createTestPhone({ server });
   const { remakeId } = await addDishWithRemakes(firstPhone.kitchen, 'Rye');
   await firstPhone.kitchen.sync.synchronize();
-  const { kitchen } = await createTestPhone({ server, email: firstPhone.email });
+  const phone = await launchTestPhone({ server });
+  const releaseDownloads = holdMediaDownloads(phone);
+  await phone.services.session.signInWithToken(await server.createSignInToken(firstPhone.email));
+  const { kitchen } = phone;
   await kitchen.sync.synchronize();
-  await kitchen.sync.stop();
   const comparison = await loadComparison(kitchen, remakeId);
 
-  const jpegBytes = await renderCompositeJpeg(kitchen, comparison, PLAZA_COMPOSITE_OPTIONS);
+  const rendering = renderCompositeJpeg(kitchen, comparison, PLAZA_COMPOSITE_OPTIONS);
+  releaseDownloads();
+  const jpegBytes = await rendering;
   const snapshot = await publishPost(kitchen, { comparison, caption: 'Taller', jpegBytes });
 
   expect(snapshot).toMatchObject({ dishName: 'Rye', caption: 'Taller', status: 'visible' });
