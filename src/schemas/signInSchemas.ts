@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const VERIFICATION_CODE_LENGTH = 8;
+const VERIFICATION_CODE_LENGTH = 8;
 
 export const emailFormSchema = z.object({
   email: z
