@@ -8,6 +8,7 @@ pub mod kitchens;
 pub mod media;
 pub mod moderation;
 pub mod purchases;
+mod readers;
 pub mod remakes;
 pub mod sessions;
 pub mod sign_in;
@@ -15,30 +16,22 @@ pub mod snapshots;
 pub mod sync;
 mod writer;
 
-use std::{path::Path, sync::Arc, time::Duration};
+use std::path::Path;
 
 use anyhow::{Context as _, anyhow};
-use diesel::{
-    connection::SimpleConnection,
-    prelude::*,
-    r2d2::{self, ConnectionManager, CustomizeConnection, Pool},
-};
+use diesel::{connection::SimpleConnection, prelude::*};
 use diesel_migrations::{EmbeddedMigrations, MigrationHarness, embed_migrations};
-use tokio::sync::Semaphore;
 
-use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::error::ApiResult;
+use readers::Readers;
 use writer::Writer;
 
 const MIGRATIONS: EmbeddedMigrations = embed_migrations!();
-const READ_CONNECTION_COUNT: u32 = 4;
-/// How long a read waits for a connection before the request is refused as overload.
-const READ_QUEUE_TIMEOUT: Duration = Duration::from_secs(2);
-const WRITE_QUEUE_CAPACITY: usize = 1024;
+/// Of the read queue and of the write queue. A request that finds its queue full gets 503.
+const QUEUE_CAPACITY: usize = 1024;
 
 pub struct Database {
-    read_pool: Pool<ConnectionManager<SqliteConnection>>,
-    /// One permit per pooled connection, so that waiting reads do not each occupy a thread.
-    read_permits: Arc<Semaphore>,
+    readers: Readers,
     writer: Writer,
 }
 
@@ -47,15 +40,9 @@ impl Database {
     pub fn open(path: &Path) -> anyhow::Result<Self> {
         let mut write_connection = open_connection(path)?;
         migrate(&mut write_connection)?;
-        let read_pool = Pool::builder()
-            .max_size(READ_CONNECTION_COUNT)
-            .test_on_check_out(false)
-            .connection_customizer(Box::new(ReadOnly))
-            .build(ConnectionManager::new(convert_path(path)?))?;
         Ok(Self {
-            read_pool,
-            read_permits: Arc::new(Semaphore::new(READ_CONNECTION_COUNT as usize)),
-            writer: Writer::start(write_connection, WRITE_QUEUE_CAPACITY)?,
+            readers: Readers::start(convert_path(path)?, QUEUE_CAPACITY)?,
+            writer: Writer::start(write_connection, QUEUE_CAPACITY)?,
         })
     }
 
@@ -64,19 +51,7 @@ impl Database {
         &self,
         query: impl FnOnce(&mut SqliteConnection) -> ApiResult<T> + Send + 'static,
     ) -> ApiResult<T> {
-        let permit = tokio::time::timeout(
-            READ_QUEUE_TIMEOUT,
-            Arc::clone(&self.read_permits).acquire_owned(),
-        )
-        .await
-        .map_err(|_| ErrorCode::Overloaded.with_message("no read connection became free"))?;
-        let read_pool = self.read_pool.clone();
-        tokio::task::spawn_blocking(move || {
-            let _permit = permit;
-            let mut connection = read_pool.get().map_err(ApiError::from_internal)?;
-            SqliteConnection::transaction(&mut connection, query)
-        })
-        .await?
+        self.readers.submit(query).await
     }
 
     /// Runs `job` atomically and returns once it is durable. An `Err` rolls the job back.
@@ -126,15 +101,4 @@ fn configure_connection(connection: &mut SqliteConnection) -> QueryResult<()> {
          PRAGMA synchronous = FULL;
          PRAGMA temp_store = MEMORY;",
     )
-}
-
-#[derive(Debug)]
-struct ReadOnly;
-
-impl CustomizeConnection<SqliteConnection, r2d2::Error> for ReadOnly {
-    fn on_acquire(&self, connection: &mut SqliteConnection) -> Result<(), r2d2::Error> {
-        configure_connection(connection)
-            .and_then(|()| connection.batch_execute("PRAGMA query_only = ON"))
-            .map_err(r2d2::Error::QueryError)
-    }
 }
