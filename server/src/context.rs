@@ -6,7 +6,7 @@ use std::{
 
 use anyhow::Context as _;
 use diesel::SqliteConnection;
-use tokio::sync::Semaphore;
+use tokio::sync::Mutex;
 
 use crate::{
     adapters::{Adapters, media_store::MediaStore},
@@ -22,15 +22,14 @@ use crate::{
     settings::Settings,
 };
 
-const MAX_CONCURRENT_IMAGE_COUNT: usize = 2;
-
 /// Everything that services depend on, shared by all workers.
 pub struct Context {
     pub settings: Settings,
     pub adapters: Adapters,
     pub database: Database,
-    /// Bounds the memory and the CPU that image decoding takes.
-    pub image_permits: Arc<Semaphore>,
+    /// Images are decoded one at a time, into this buffer. A buffer per post would stay resident
+    /// in the allocator's arena of each thread that had used one.
+    pub pixel_buffer: Arc<Mutex<Vec<u8>>>,
     pub secrets: Secrets,
     pub rate_limits: RateLimits,
     pub session_cache: Arc<SessionCache>,
@@ -47,7 +46,7 @@ impl Context {
             database: Database::open(database_path).context("cannot use DATABASE_URL")?,
             media_store: MediaStore::open(&settings.storage.media_directory)
                 .context("cannot use MEDIA_DIRECTORY")?,
-            image_permits: Arc::new(Semaphore::new(MAX_CONCURRENT_IMAGE_COUNT)),
+            pixel_buffer: Arc::default(),
             secrets: Secrets::new(&settings.session_secret)?,
             rate_limits: RateLimits::new(&settings),
             session_cache: Arc::default(),

@@ -26,7 +26,7 @@ pub fn read_dimensions(path: &Path) -> io::Result<Option<(usize, usize)>> {
 }
 
 /// Encodes the pixels of a square JPEG anew, which leaves out all metadata and appended data.
-pub fn reencode_square(path: &Path, side: u16) -> ApiResult<Vec<u8>> {
+pub fn reencode_square(path: &Path, side: u16, pixel_buffer: &mut Vec<u8>) -> ApiResult<Vec<u8>> {
     let create_error = || {
         ErrorCode::InvalidImage
             .with_message(format!("imageKey does not decode as a {side}×{side} JPEG"))
@@ -39,13 +39,20 @@ pub fn reencode_square(path: &Path, side: u16) -> ApiResult<Vec<u8>> {
     if decoder.output_dimensions() != Some((side.into(), side.into())) {
         return Err(create_error());
     }
-    let pixels = decoder.decode().map_err(|_| create_error())?;
-    if pixels.len() != usize::from(side).pow(2) * 3 {
-        return Err(create_error());
-    }
+    // Zeroed, so that no pixel of the previous post can remain.
+    pixel_buffer.clear();
+    pixel_buffer.resize(usize::from(side).pow(2) * 3, 0);
+    decoder
+        .decode_into(pixel_buffer)
+        .map_err(|_| create_error())?;
     let mut bytes = Vec::new();
     JpegEncoder::new_with_quality(&mut bytes, QUALITY_PERCENT)
-        .encode(&pixels, side.into(), side.into(), ExtendedColorType::Rgb8)
+        .encode(
+            pixel_buffer,
+            side.into(),
+            side.into(),
+            ExtendedColorType::Rgb8,
+        )
         .map_err(ApiError::from_internal)?;
     Ok(bytes)
 }

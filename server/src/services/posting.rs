@@ -30,7 +30,7 @@ pub const POST_LIMIT_WINDOW: Duration = Duration::from_hours(24);
 const MAX_POST_COUNT: usize = 10;
 /// In pixels.
 const COMPOSITE_SIDE: u16 = 1080;
-const IMAGE_QUEUE_TIMEOUT: Duration = Duration::from_secs(10);
+const IMAGE_QUEUE_TIMEOUT: Duration = Duration::from_secs(20);
 
 pub async fn publish_snapshot(
     context: &Context,
@@ -124,15 +124,18 @@ async fn store_published_image(
     kitchen_id: KitchenId,
     uploaded_key: MediaKey,
 ) -> ApiResult<MediaRow> {
-    let permit_request = Arc::clone(&context.image_permits).acquire_owned();
-    let permit = tokio::time::timeout(IMAGE_QUEUE_TIMEOUT, permit_request)
+    let lock_request = Arc::clone(&context.pixel_buffer).lock_owned();
+    let mut pixel_buffer = tokio::time::timeout(IMAGE_QUEUE_TIMEOUT, lock_request)
         .await
         .map_err(|_| ErrorCode::Overloaded.with_message("too many images are being published"))?;
     context
         .access_media(move |store| {
-            let bytes =
-                jpeg::reencode_square(&store.get_path(kitchen_id, uploaded_key), COMPOSITE_SIDE)?;
-            drop(permit);
+            let bytes = jpeg::reencode_square(
+                &store.get_path(kitchen_id, uploaded_key),
+                COMPOSITE_SIDE,
+                &mut pixel_buffer,
+            )?;
+            drop(pixel_buffer);
             let row = MediaRow::new(kitchen_id, MediaKind::SnapshotImage, bytes.len());
             let mut file = store.create_staged_file()?;
             file.write_all(&bytes)?;
