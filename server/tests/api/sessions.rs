@@ -1,4 +1,5 @@
 use base64::{Engine, prelude::BASE64_URL_SAFE_NO_PAD};
+use twinplate_server::routes::create_openapi;
 
 use crate::prelude::*;
 
@@ -67,4 +68,39 @@ async fn token_with_an_altered_kitchen_id_is_refused() {
     cook.session_token = Some(token.replace(payload, &altered_payload));
 
     cook.get("/account").await.assert_error(401, "unauthorized");
+}
+
+#[actix_web::test]
+async fn only_the_public_routes_answer_without_a_session() {
+    let server = TestServer::start();
+    let description = json!(create_openapi());
+    let mut public_paths = Vec::new();
+
+    for (path, operations) in description["paths"].as_object().unwrap() {
+        for method in operations.as_object().unwrap().keys() {
+            let url = path
+                .replace("{id}", &generate_id())
+                .replace("{key}", &generate_id());
+            let reply = server
+                .client
+                .send_json(method.to_uppercase().parse().unwrap(), &url, json!({}))
+                .await;
+            if reply.body["code"] != "unauthorized" {
+                public_paths.push(path.as_str());
+            }
+        }
+    }
+
+    let expected_paths = [
+        "/auth/apple",
+        "/auth/apple/nonce",
+        "/auth/link",
+        "/auth/magic-link",
+        "/auth/verify",
+        "/events",
+        "/health",
+        "/legal/delete-account",
+        "/legal/{name}",
+    ];
+    assert_eq!(public_paths, expected_paths);
 }
