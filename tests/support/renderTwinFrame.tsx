@@ -14,7 +14,7 @@ export async function pressControl(name: string | RegExp, role = 'button') {
 }
 
 /** Reports a size to every view that measures itself, since nothing is laid out in Jest. */
-export async function layOutViews() {
+async function layOutViews() {
   const views = screen.container.queryAll(
     view => view.props.onLayout && !view.props['aria-hidden']
   );

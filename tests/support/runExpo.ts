@@ -8,9 +8,10 @@ export const EXPO_CLI_PATH = path.join(REPOSITORY_DIRECTORY, 'node_modules/expo/
 
 /** Without Jest's `NODE_ENV=test`, which would change how Babel compiles the app. */
 export function createExpoEnvironment(variables: Record<string, string> = {}) {
-  const { NODE_ENV, JEST_WORKER_ID, ...environment } = process.env;
   return {
-    ...environment,
+    ...process.env,
+    NODE_ENV: undefined,
+    JEST_WORKER_ID: undefined,
     CI: '1',
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
