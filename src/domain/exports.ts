@@ -41,3 +41,16 @@ export interface ExportRecord {
 export function isPdfExport(type: ExportType): boolean {
   return type === 'remakeSheet' || type === 'weekBoard';
 }
+
+/** Returns the export that asking for `request` again continues, so that it is not paid twice. */
+export function findResumableExport(
+  records: ExportRecord[],
+  request: ExportRequest
+): ExportRecord | undefined {
+  return records.find(
+    record =>
+      record.status !== 'completed' &&
+      record.status !== 'refunding' &&
+      JSON.stringify(record.request) === JSON.stringify(request)
+  );
+}

@@ -8,7 +8,12 @@ import { useState } from 'react';
 
 import { ApiError } from '@api/ApiError';
 import { AppError, type AppErrorCode } from '@domain/AppError';
-import type { ExportRequest, ExportStatus } from '@domain/exports';
+import {
+  findResumableExport,
+  type ExportRecord,
+  type ExportRequest,
+  type ExportStatus,
+} from '@domain/exports';
 import type { Sheet } from '@rendering/sheets/sheetNodes';
 import { finishExport, storeExport, type ExportOutcome } from '@services/exports/exportPipeline';
 import { loadExportContent, type ExportContent } from '@services/exports/exportSource';
@@ -29,7 +34,7 @@ export interface ExportRun {
   /** A failure before any spend. */
   error: Error | null;
   /** Continues the same export after an interruption. */
-  start(request: ExportRequest): void;
+  start(): void;
 }
 
 export function useExportContent(request: ExportRequest): UseQueryResult<ExportContent> {
@@ -45,8 +50,14 @@ export function useSheetLayout(source: SheetSource): Sheet {
   return layoutSheet(useKitchen(), source);
 }
 
+function getOutcome(record: ExportRecord): ExportOutcome {
+  return record.status === 'completed'
+    ? { status: 'completed', record }
+    : { status: 'interrupted', record, cause: null };
+}
+
 /** Runs an export, then calls `onCompleted` and opens the share sheet. */
-export function useExportRun(onCompleted: () => void): ExportRun {
+export function useExportRun(request: ExportRequest, onCompleted: () => void): ExportRun {
   const kitchen = useKitchen();
   const currentBalance = useCoinBalance();
   const records = useExports().data;
@@ -54,7 +65,7 @@ export function useExportRun(onCompleted: () => void): ExportRun {
   const [started, setStarted] = useState<{ exportId: string; balance: number | null } | null>(null);
 
   const run = useMutation({
-    async mutationFn(request: ExportRequest) {
+    async mutationFn() {
       const exportId = started?.exportId ?? (await storeExport(kitchen, request)).id;
       setStarted(started ?? { exportId, balance: currentBalance });
       return finishExport(kitchen, exportId);
@@ -71,10 +82,16 @@ export function useExportRun(onCompleted: () => void): ExportRun {
     meta: { showsErrorInline: true },
   });
 
+  // A reopened sheet continues an interrupted export. The balance before its spend is unknown.
+  const resumable = findResumableExport(records ?? [], request);
+  if (resumable && !started && run.isIdle) {
+    setStarted({ exportId: resumable.id, balance: null });
+  }
+
   const record = records?.find(item => item.id === started?.exportId);
   // After an interruption, the recovery may complete the export while its sheet is still open.
-  const outcome: ExportOutcome | undefined =
-    record?.status === 'completed' ? { status: 'completed', record } : run.data;
+  const outcome =
+    record && (run.isIdle || record.status === 'completed') ? getOutcome(record) : run.data;
   const cause = outcome?.status === 'cancelled' ? outcome.cause : null;
   return {
     progress: run.isPending ? (record?.status ?? 'stored') : null,
@@ -82,6 +99,6 @@ export function useExportRun(onCompleted: () => void): ExportRun {
     outcome,
     cancellationCode: cause instanceof ApiError || cause instanceof AppError ? cause.code : null,
     error: run.error,
-    start: run.mutate,
+    start: () => run.mutate(),
   };
 }

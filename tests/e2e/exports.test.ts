@@ -119,6 +119,26 @@ it('finishes an interrupted export at the next launch', async () => {
   expect(await fetchLedgerDeltas(kitchen)).toEqual([-11, 61]);
 });
 
+it('offers to finish a paid export when its sheet is reopened with too few coins', async () => {
+  const { phone, page, kitchen } = await openExportSheet('Twin Frame pair');
+  await completeSpends(kitchen, ['remakeSheet', 'remakeSheet', 'chapterStrip']);
+  await phone.server.setFault('serverError', '/exports/complete');
+  await pressButton(page, 'Export for 11 coins');
+  await page
+    .getByText('This export was interrupted')
+    .waitFor()
+    .finally(() => phone.server.setFault('none'));
+  await pressButton(page, 'Close');
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+
+  await pressButton(page, 'Export');
+  await pressButton(page, /^Twin Frame pair/);
+  await pressButton(page, 'Try again');
+  await phone.waitForSharedFiles();
+
+  expect(await fetchLedgerDeltas(kitchen)).toEqual([-11, -13, -17, -17, 61]);
+});
+
 it('shares a finished export again from My exports while offline', async () => {
   const { phone, page } = await openExportSheet('Twin Frame pair');
   await pressButton(page, 'Export for 11 coins');

@@ -106,6 +106,14 @@ describe('an export', () => {
     expect(await fetchLedgerDeltas(phone.kitchen)).toEqual(PAID_ONCE);
   });
 
+  it('is charged once when it is asked for again while it resumes', async () => {
+    await runExportDropping('/exports/spend', 'reply');
+
+    await Promise.all([resumeExports(phone.kitchen), runExport(phone.kitchen, request)]);
+
+    expect(await fetchLedgerDeltas(phone.kitchen)).toEqual(PAID_ONCE);
+  });
+
   it('is charged once when it is asked for again after a lost reply', async () => {
     await runExportDropping('/exports/spend', 'reply');
 

@@ -23,7 +23,7 @@ export function ExportSheet({ request: initialRequest, onClose }: ExportSheetPro
   const { t } = useTranslation();
   const [request, setRequest] = useState(initialRequest);
   const contentQuery = useExportContent(request);
-  const run = useExportRun(onClose);
+  const run = useExportRun(request, onClose);
   const content = contentQuery.data;
   const isRunning = run.progress !== null;
 

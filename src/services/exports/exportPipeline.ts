@@ -1,7 +1,7 @@
 import { ApiError } from '@api/ApiError';
 import { findExport, listUnfinishedExports } from '@database/repositories/exportRepository';
 import { AppError } from '@domain/AppError';
-import type { ExportRecord, ExportRequest } from '@domain/exports';
+import { findResumableExport, type ExportRecord, type ExportRequest } from '@domain/exports';
 
 import { createKitchenQueue } from '../coins/createKitchenQueue';
 import type { Kitchen } from '../Kitchen';
@@ -108,31 +108,36 @@ async function runRemainingSteps(kitchen: Kitchen, record: ExportRecord): Promis
   return runRemainingSteps(kitchen, advanced);
 }
 
+async function createRecord(kitchen: Kitchen, request: ExportRequest): Promise<ExportRecord> {
+  const source = await requireExportSource(kitchen, request);
+  await downloadSourcePhotos(kitchen, source);
+  const record: ExportRecord = {
+    ...getExportNames(source),
+    id: kitchen.adapters.createId(),
+    request,
+    status: 'stored',
+    renderCount: 0,
+    coinEntryId: null,
+    createdAt: kitchen.adapters.getCurrentTime().toISOString(),
+  };
+  await saveExport(kitchen, record);
+  return record;
+}
+
 /**
  * Records the export without spending, and rejects when it has nothing to show. An unfinished
  * export of the same request is returned instead, so that asking again never pays twice.
  */
-export function storeExport(kitchen: Kitchen, request: ExportRequest): Promise<ExportRecord> {
-  return enqueueJob(kitchen, async () => {
-    const source = await requireExportSource(kitchen, request);
-    await downloadSourcePhotos(kitchen, source);
-
-    const unfinishedRecords = await kitchen.database.read(listUnfinishedExports);
-    const record: ExportRecord = unfinishedRecords.find(
-      other =>
-        other.status !== 'refunding' && JSON.stringify(other.request) === JSON.stringify(request)
-    ) ?? {
-      ...getExportNames(source),
-      id: kitchen.adapters.createId(),
-      request,
-      status: 'stored',
-      renderCount: 0,
-      coinEntryId: null,
-      createdAt: kitchen.adapters.getCurrentTime().toISOString(),
-    };
-    await saveExport(kitchen, record);
-    return record;
-  });
+export async function storeExport(kitchen: Kitchen, request: ExportRequest): Promise<ExportRecord> {
+  const findRecord = async () =>
+    findResumableExport(await kitchen.database.read(listUnfinishedExports), request);
+  // Outside the queue, because a resumption that is ahead in it would complete the record first.
+  const resumable = await findRecord();
+  // Inside it too, because a double tap may have stored one meanwhile.
+  return (
+    resumable ??
+    enqueueJob(kitchen, async () => (await findRecord()) ?? createRecord(kitchen, request))
+  );
 }
 
 export function finishExport(kitchen: Kitchen, exportId: string): Promise<ExportOutcome> {

@@ -66,7 +66,7 @@ export function ExportCheckout({ request, run, onClose }: ExportCheckoutProps): 
           label={getConfirmLabel()}
           isLoading={progress !== null}
           isDisabled={!isOnline && progress === null}
-          onPress={() => run.start(request)}
+          onPress={() => run.start()}
         />
       )}
       <AppText variant='bodySmall' color='onSurfaceVariant' style={layout.centerText}>
