@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { hasChangedFields, pickChangedFields } from '@domain/changedFields';
 import type { Pin, Remake } from '@domain/entities';
 import { clampPoint, type Point } from '@domain/geometry';
 import { adoptGhostPin, MAX_PIN_COUNT, putPin, type GhostPin } from '@domain/pins';
@@ -27,17 +28,16 @@ export interface PinEditor {
   undo(): void;
 }
 
-const PIN_FIELDS = ['label', 'x', 'y', 'note', 'voiceFileName'] as const;
-
 export function usePinEditor(remake: Remake, initialPinId: string | undefined): PinEditor {
   const { t } = useTranslation();
   const adapters = useAdapters();
   const edits = usePinEdits(remake.id);
-  const form = usePinForm(remake.pins.find(pin => pin.id === initialPinId));
+  const form = usePinForm(remake.pins.find(pin => pin.id === initialPinId) ?? null);
 
-  const { draft } = form;
-  const storedPin = remake.pins.find(pin => pin.id === draft?.id);
-  const isBlank = !!draft && !storedPin && !draft.label && !draft.note && !draft.voiceFileName;
+  const { draft, initialPin } = form;
+  // A stored pin always has a label.
+  const isNewPin = initialPin?.label === '';
+  const isBlank = !!draft && isNewPin && !draft.label && !draft.note && !draft.voiceFileName;
   const pins = draft ? putPin(remake.pins, draft) : remake.pins;
 
   const createIdentity = () => ({
@@ -45,13 +45,20 @@ export function usePinEditor(remake: Remake, initialPinId: string | undefined): 
     createdAt: adapters.getCurrentTime().toISOString(),
   });
 
+  /** Stores only the fields that the cook changed, so that changes synced meanwhile stay. */
+  async function storePin(pin: Pin): Promise<boolean> {
+    if (isNewPin || !initialPin) {
+      return edits.addPin(pin);
+    }
+    return (
+      !hasChangedFields(initialPin, pin) ||
+      edits.updatePin(pin.id, pickChangedFields(initialPin, pin))
+    );
+  }
+
   async function saveForm(): Promise<boolean> {
     const pin = await form.validate();
-    if (!pin) {
-      return false;
-    }
-    const isUnchanged = PIN_FIELDS.every(field => pin[field] === storedPin?.[field]);
-    const isSaved = isUnchanged || (await edits.savePin(pin));
+    const isSaved = pin !== null && (await storePin(pin));
     if (isSaved) {
       form.close();
     }
@@ -100,21 +107,18 @@ export function usePinEditor(remake: Remake, initialPinId: string | undefined): 
       if (pin.id === draft?.id) {
         form.move(position);
       } else {
-        void edits.movePin(pin.id, position);
+        void edits.updatePin(pin.id, position);
       }
     },
 
     async adoptGhost(ghost) {
-      if (
-        (await prepareNewPin()) &&
-        (await edits.savePin(adoptGhostPin(ghost, createIdentity())))
-      ) {
+      if ((await prepareNewPin()) && (await edits.addPin(adoptGhostPin(ghost, createIdentity())))) {
         adapters.haptics.playLightImpact();
       }
     },
 
     async deleteOpenPin() {
-      if (!storedPin || (await edits.deletePin(storedPin.id))) {
+      if (isNewPin || (draft && (await edits.deletePin(draft.id)))) {
         form.close();
       }
     },

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { Pin, Remake } from '@domain/entities';
-import type { Point } from '@domain/geometry';
+
 import { putPin, removePin } from '@domain/pins';
 
 import { useUpdateRemake } from './useRemake';
@@ -11,8 +11,9 @@ type PinEdit = (pins: Pin[]) => Pin[];
 /** Each edit is stored at once and resolves to whether it was; a snackbar reports a failure. */
 export interface PinEdits {
   canUndo: boolean;
-  savePin(pin: Pin): Promise<boolean>;
-  movePin(pinId: string, position: Point): Promise<boolean>;
+  addPin(pin: Pin): Promise<boolean>;
+  /** Leaves the other fields, and a pin that was deleted meanwhile, as they are. */
+  updatePin(pinId: string, changes: Partial<Pin>): Promise<boolean>;
   deletePin(pinId: string): Promise<boolean>;
   undoLastEdit(): Promise<void>;
 }
@@ -51,9 +52,9 @@ export function usePinEdits(remakeId: string): PinEdits {
 
   return {
     canUndo: undoStack.length > 0,
-    savePin: pin => editPin(pin.id, pins => putPin(pins, pin)),
-    movePin: (pinId, { x, y }) =>
-      editPin(pinId, pins => pins.map(pin => (pin.id === pinId ? { ...pin, x, y } : pin))),
+    addPin: pin => editPin(pin.id, pins => putPin(pins, pin)),
+    updatePin: (pinId, changes) =>
+      editPin(pinId, pins => pins.map(pin => (pin.id === pinId ? { ...pin, ...changes } : pin))),
     deletePin: pinId => editPin(pinId, pins => removePin(pins, pinId)),
     async undoLastEdit() {
       const inverseEdit = undoStack.at(-1);

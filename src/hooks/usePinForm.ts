@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 
 import type { Pin } from '@domain/entities';
@@ -9,6 +10,8 @@ export interface PinForm {
   control: Control<PinFormValues>;
   /** The pin being edited, as the form has it; null while the form is closed. */
   draft: Pin | null;
+  /** The pin as the form opened with it. */
+  initialPin: Pin | null;
   open(pin: Pin): void;
   close(): void;
   move(position: Point): void;
@@ -34,7 +37,8 @@ function mapValuesToPin(values: PinFormValues): Pin {
   return { ...values, note: values.note === '' ? null : values.note };
 }
 
-export function usePinForm(initialPin: Pin | undefined): PinForm {
+export function usePinForm(pinAtMount: Pin | null): PinForm {
+  const [initialPin, setInitialPin] = useState(pinAtMount);
   const { control, reset, setValue, handleSubmit } = useForm({
     resolver: zodResolver(pinFormSchema),
     defaultValues: initialPin ? mapPinToValues(initialPin) : CLOSED_VALUES,
@@ -44,8 +48,15 @@ export function usePinForm(initialPin: Pin | undefined): PinForm {
   return {
     control,
     draft: values.id === CLOSED_VALUES.id ? null : mapValuesToPin(values),
-    open: pin => reset(mapPinToValues(pin)),
-    close: () => reset(CLOSED_VALUES),
+    initialPin,
+    open(pin) {
+      setInitialPin(pin);
+      reset(mapPinToValues(pin));
+    },
+    close() {
+      setInitialPin(null);
+      reset(CLOSED_VALUES);
+    },
     move(position) {
       const { x, y } = clampPoint(position);
       setValue('x', x);

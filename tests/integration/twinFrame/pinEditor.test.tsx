@@ -1,5 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { updateRemake } from '@services/log/remakeService';
+
 import { buildPhoto, buildPin } from '../../support/logFixtures';
 import { openEditor, pressControl, renderTwinFrame } from '../../support/renderTwinFrame';
 
@@ -48,6 +50,41 @@ it('moves a pin with the arrow buttons', async () => {
   await pressControl('Save pin');
 
   await expectStoredPins([{ x: expect.closeTo(0.53), y: expect.closeTo(0.5) }]);
+});
+
+it('keeps a change that was synced while the pin’s form was open', async () => {
+  const pin = buildPin();
+  const { phone, remakeIds, expectStoredPins } = await renderPinEditor([{}, { pins: [pin] }]);
+  await pressControl('Edit Crisp');
+  await updateRemake(phone.kitchen, remakeIds[1], () => ({ pins: [{ ...pin, note: 'Synced' }] }));
+
+  await pressControl('Juicy', 'radio');
+  await pressControl('Save pin');
+
+  await expectStoredPins([{ label: 'Juicy', note: 'Synced' }]);
+});
+
+it('moves a pin from outside the crop by one step', async () => {
+  const crop = { x: 0, y: 0, w: 0.5, h: 0.5 };
+  const { expectStoredPins } = await renderPinEditor([{}, { pins: [buildPin({ x: 0.9 })], crop }]);
+
+  await pressControl('Edit Crisp');
+  await pressControl('Move pin', 'switch');
+  await pressControl('Move left');
+  await pressControl('Save pin');
+
+  await expectStoredPins([{ x: expect.closeTo(0.87) }]);
+});
+
+it('shows an overlong note that the arrows had covered when the editor is left', async () => {
+  await renderPinEditor([{}, { pins: [buildPin()] }]);
+  await pressControl('Edit Crisp');
+  await typeText('Stove note', 'a'.repeat(141));
+  await pressControl('Move pin', 'switch');
+
+  await pressControl('Done');
+
+  expect(await screen.findByText('141 / 140')).toBeOnTheScreen();
 });
 
 it('saves the open pin when the editor is left', async () => {

@@ -78,7 +78,7 @@ export function PinCanvas({ editor, source, crop, ghosts, width }: PinCanvasProp
       <PinLayer
         pins={editor.pins}
         ghosts={ghosts}
-        view={{ source, liveCrop, settledCrop: crop, paneWidth: width }}
+        view={{ source, liveCrop, committedCrop: crop, paneWidth: width }}
         selectedPinId={selectedGhost?.id ?? editor.form.draft?.id ?? null}
         onPressPin={pin => {
           setSelectedGhostId(null);

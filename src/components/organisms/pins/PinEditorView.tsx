@@ -14,6 +14,7 @@ import {
   FULL_CROP,
   getContainingAlignment,
   getPaneSize,
+  isInUnitSquare,
   mapPaneToPhoto,
   mapPhotoToPane,
   type Point,
@@ -50,10 +51,13 @@ export function PinEditorView({ comparison, initialPinId }: PinEditorViewProps):
   const ghosts = useGhostPins(comparison);
   const labels = usePinLabels();
   const [size, handleLayout] = useMeasuredSize();
-  const [showsWholePhoto, setShowsWholePhoto] = useState(false);
+  const [requestsWholePhoto, setRequestsWholePhoto] = useState(false);
 
   const { photo } = remake;
-  const { draft } = editor.form;
+  const { draft, initialPin } = editor.form;
+  const isOpenPinOutsideCrop =
+    initialPin !== null && !isInUnitSquare(mapPhotoToPane(initialPin, remake, remake.crop));
+  const showsWholePhoto = requestsWholePhoto || isOpenPinOutsideCrop;
   const crop = showsWholePhoto ? FULL_CROP : remake.crop;
   const source = {
     photo,
@@ -70,11 +74,11 @@ export function PinEditorView({ comparison, initialPinId }: PinEditorViewProps):
     }
   }
 
-  const room = size && {
+  const paneBounds = size && {
     width: size.width,
     height: size.height - insets.bottom - MIN_PANEL_HEIGHT,
   };
-  const paneWidth = room ? fitPaneWidth(room) : 0;
+  const paneWidth = paneBounds ? fitPaneWidth(paneBounds) : 0;
   const panelHeight = size ? size.height - getPaneSize(paneWidth).height : 0;
   const maxPanelHeight = (size?.height ?? 0) - Math.max(0, keyboardHeight - insets.bottom);
   const panel = { backgroundColor: colors.surface, paddingBottom: insets.bottom };
@@ -92,9 +96,9 @@ export function PinEditorView({ comparison, initialPinId }: PinEditorViewProps):
               ghosts={ghosts.drawn}
               width={paneWidth}
             />
-            {(hiddenPinCount > 0 || showsWholePhoto) && (
+            {(hiddenPinCount > 0 || showsWholePhoto) && !isOpenPinOutsideCrop && (
               <Touchable
-                onPress={() => setShowsWholePhoto(!showsWholePhoto)}
+                onPress={() => setRequestsWholePhoto(!showsWholePhoto)}
                 style={styles.cropNotice}
               >
                 <Tag

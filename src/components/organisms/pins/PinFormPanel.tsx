@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -34,8 +35,10 @@ interface PinFormPanelProps {
 export function PinFormPanel({ editor, labels, onNudge }: PinFormPanelProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const [showsNudges, setShowsNudges] = useState(false);
+  const [isMoving, setIsMoving] = useState(false);
   const { control } = editor.form;
+  const { errors } = useFormState({ control, name: 'note' });
+  const showsNudges = isMoving && !errors.note;
   const tonal = { backgroundColor: colors.surfaceVariant };
   return (
     <>
@@ -72,12 +75,12 @@ export function PinFormPanel({ editor, labels, onNudge }: PinFormPanelProps): Re
           color={showsNudges ? 'primary' : 'onSurface'}
           label={t('pins.move')}
           isChecked={showsNudges}
-          onPress={() => setShowsNudges(!showsNudges)}
+          onPress={() => setIsMoving(!isMoving)}
           style={[styles.move, showsNudges ? { backgroundColor: colors.primaryContainer } : tonal]}
         />
         <PillButton
           label={t('pins.save')}
-          onPress={() => void editor.saveForm().then(() => setShowsNudges(false))}
+          onPress={() => void editor.saveForm()}
           style={ACTION_BAR_ITEM}
         />
       </ActionBar>

@@ -41,14 +41,14 @@ export function PinLayer({
   onPressGhost,
   onMovePin,
 }: PinLayerProps): ReactElement {
-  const { source, settledCrop, paneWidth } = view;
+  const { source, committedCrop, paneWidth } = view;
   const [labelSizes, setLabelSizes] = useState<Record<string, Size>>({});
 
-  const shownPins = filterPinsInCrop(pins, source, settledCrop);
-  const shownGhosts = filterPinsInCrop(ghosts, source, settledCrop);
+  const shownPins = filterPinsInCrop(pins, source, committedCrop);
+  const shownGhosts = filterPinsInCrop(ghosts, source, committedCrop);
   const requests = [...shownPins, ...shownGhosts].map(pin => ({
     pinId: pin.id,
-    anchor: convertPaneToPixels(mapPhotoToPane(pin, source, settledCrop), paneWidth),
+    anchor: convertPaneToPixels(mapPhotoToPane(pin, source, committedCrop), paneWidth),
     size: labelSizes[pin.id] ?? UNMEASURED_SIZE,
   }));
   const layouts = layoutPinLabels(requests, getPaneSize(paneWidth), PIN_METRICS);

@@ -30,11 +30,11 @@ import { layout } from '@styles/layout';
 import { MIN_TOUCH_SIZE, SPACING } from '@styles/metrics';
 import { useAppTheme } from '@styles/theme';
 
-/** How a pane shows its photo. Labels are laid out for `settledCrop`, and dots follow `liveCrop`. */
+/** How a pane shows its photo. Labels are laid out for `committedCrop`, and dots follow `liveCrop`. */
 export interface PaneView {
   source: AlignedPhoto;
   liveCrop: DerivedValue<Crop>;
-  settledCrop: Crop;
+  committedCrop: Crop;
   paneWidth: number;
 }
 
