@@ -13,6 +13,7 @@ import {
   type NewPost,
   type PostDraft,
 } from '@services/plaza/postingService';
+import type { Snapshot } from '@services/plaza/storedPages';
 
 import { useKitchen } from './useKitchen';
 
@@ -40,7 +41,7 @@ export function useAcceptPlazaRules(): UseMutationResult<void, Error, void> {
   return useMutation({ mutationFn: () => acceptPlazaRules(kitchen) });
 }
 
-export function usePublishPost(): UseMutationResult<unknown, Error, NewPost> {
+export function usePublishPost(): UseMutationResult<Snapshot, Error, NewPost> {
   const kitchen = useKitchen();
   return useMutation({
     mutationFn: (post: NewPost) => publishPost(kitchen, post),

@@ -7,6 +7,7 @@ import { PostForm } from '@components/organisms/plaza/PostForm';
 import { ReferenceRequiredNotice } from '@components/organisms/plaza/ReferenceRequiredNotice';
 import type { Comparison } from '@domain/entities';
 import { usePostDraft, usePublishPost } from '@hooks/usePosting';
+import type { Snapshot } from '@hooks/useSnapshotList';
 import { showSnackbar } from '@stores/snackbarStore';
 
 import { Sheet } from './Sheet';
@@ -22,10 +23,12 @@ export function PostSheet({ comparison, onClose }: PostSheetProps): ReactElement
   const draft = usePostDraft(comparison.remake.id);
   const publish = usePublishPost();
 
-  function handlePublished(): void {
+  function handlePublished(snapshot: Snapshot, post: { caption: string }): void {
+    // After a lost reply, the server returns the post as it was first sent.
+    const isCaptionCurrent = snapshot.caption === post.caption;
     onClose();
     showSnackbar({
-      text: t('plaza.post.success'),
+      text: t(isCaptionCurrent ? 'plaza.post.success' : 'plaza.post.alreadyPosted'),
       action: {
         label: t('plaza.post.view'),
         onPress: () => navigation.navigate('Tabs', { screen: 'Plaza' }, { pop: true }),

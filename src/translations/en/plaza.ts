@@ -72,6 +72,7 @@ export const plaza = {
       'The Plaza shows two tries side by side. Pick a reference for this one, or cook the dish again and post the pair.',
     dismiss: 'Got it',
     success: 'Posted to Plaza',
+    alreadyPosted: 'This was already posted, with your earlier caption.',
     view: 'View',
     acceptRules: 'Accept and post',
     declineRules: 'Not now',
