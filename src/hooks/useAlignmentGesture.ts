@@ -13,7 +13,7 @@ import { useTouchCentroid } from './useTouchCentroid';
 
 /** Drag, pinch and twist, over a pane that shows the whole frame. */
 export function useAlignmentGesture(
-  { live, release }: LiveValue<Alignment>,
+  { live, commitLiveValue }: LiveValue<Alignment>,
   photo: Size,
   paneWidth: number
 ): ComposedGesture {
@@ -31,7 +31,7 @@ export function useAlignmentGesture(
       const offsetY = alignment.offsetY + change.y;
       live.set(clampAlignment({ ...alignment, offsetX, offsetY }));
     })
-    .onEnd(release);
+    .onEnd(commitLiveValue);
 
   const pinch = Gesture.Pinch()
     .onTouchesMove(trackTouches)
@@ -42,7 +42,7 @@ export function useAlignmentGesture(
       const scale = alignment.scale * scaleChange;
       live.set(pivotAlignment({ photo, alignment }, { scale }, pivot));
     })
-    .onEnd(release);
+    .onEnd(commitLiveValue);
 
   const rotation = Gesture.Rotation()
     .onChange(({ rotationChange }) => {
@@ -52,7 +52,7 @@ export function useAlignmentGesture(
       const rotationRadians = alignment.rotationRadians + rotationChange;
       live.set(pivotAlignment({ photo, alignment }, { rotationRadians }, pivot));
     })
-    .onEnd(release);
+    .onEnd(commitLiveValue);
 
   return Gesture.Simultaneous(pan, pinch, rotation);
 }

@@ -14,7 +14,7 @@ interface CropGestureOptions {
 
 /** Pinch and pan that move the photo under the fingers by changing the crop that shows it. */
 export function useCropGesture(
-  { live, release }: LiveValue<Crop>,
+  { live, commitLiveValue }: LiveValue<Crop>,
   { paneWidth, isPanEnabled }: CropGestureOptions
 ): ComposedGesture {
   const { centroid, trackTouches } = useTouchCentroid();
@@ -28,7 +28,7 @@ export function useCropGesture(
       const change = convertPixelsToPane({ x: changeX, y: changeY }, paneWidth);
       live.set(moveCrop(crop, { x: -change.x * crop.w, y: -change.y * crop.h }));
     })
-    .onEnd(release);
+    .onEnd(commitLiveValue);
 
   const pinch = Gesture.Pinch()
     .withTestId('crop-pinch')
@@ -40,7 +40,7 @@ export function useCropGesture(
       const anchor = convertPixelsToPane({ x: x % paneWidth, y }, paneWidth);
       live.set(resizeCrop(crop, crop.w / scaleChange, anchor));
     })
-    .onEnd(release);
+    .onEnd(commitLiveValue);
 
   return Gesture.Simultaneous(pan, pinch);
 }

@@ -6,28 +6,28 @@ import { scheduleOnRN } from 'react-native-worklets';
 export interface LiveValue<T> {
   live: SharedValue<T>;
   /** The value at the last release. */
-  settled: T;
+  committed: T;
   /** Sets both values. Call it on the JS thread. */
-  settle: (value: T) => void;
+  commitValue: (value: T) => void;
   /** A worklet for a gesture's `onEnd`: hands the live value to React. */
-  release: () => void;
+  commitLiveValue: () => void;
 }
 
 export function useLiveValue<T>(initialValue: T): LiveValue<T> {
   const live = useSharedValue(initialValue);
-  const [settled, setSettled] = useState(initialValue);
-  function release(): void {
+  const [committed, setCommitted] = useState(initialValue);
+  function commitLiveValue(): void {
     'worklet';
-    scheduleOnRN(setSettled, live.get());
+    scheduleOnRN(setCommitted, live.get());
   }
 
   return {
     live,
-    settled,
-    release,
-    settle(value) {
+    committed,
+    commitLiveValue,
+    commitValue(value) {
       live.set(value);
-      setSettled(value);
+      setCommitted(value);
     },
   };
 }

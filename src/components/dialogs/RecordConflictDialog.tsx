@@ -1,6 +1,5 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { PillButton } from '@components/atomic/PillButton';
 import { ConflictOptions } from '@components/organisms/sync/ConflictOptions';
@@ -29,9 +28,6 @@ export function RecordConflictDialog({
   // Nothing is preselected, so that a stray or double tap cannot discard a version.
   const [selectedChoice, setSelectedChoice] = useState<Choice | null>(null);
   const [conflict] = record.listConflicts(choices);
-
-  // The dialog can open while the cook types, and the keyboard would cover it.
-  useEffect(() => Keyboard.dismiss(), []);
 
   function confirmChoice({ key }: Conflict, choice: Choice): void {
     const nextChoices = { ...choices, [key]: choice };

@@ -27,7 +27,7 @@ interface PinMarks {
   labels: { text: TextBlock; bounds: Rectangle }[];
 }
 
-/** In order of preference. The last has room for 12 labels as wide as the pane. */
+/** In order of preference. The last fits 12 labels as wide as the pane. */
 const PIN_STYLES: PinStyle[] = [
   { fontSize: 34, dotRadius: 20, isLegend: false },
   { fontSize: 29, dotRadius: 17, isLegend: false },
@@ -41,7 +41,7 @@ const MAX_LEGEND_AREA_FRACTION = 0.3;
 /** In multiples of the font size. */
 const PROPORTIONS = { gap: 0.28, labelHeight: 1.72, labelPadding: 0.62 };
 
-/** Returns null when the labels have no room in `style`. */
+/** Returns null when the labels do not fit in `style`. */
 function positionLabels(
   requests: { anchor: Point; size: Size }[],
   pane: Size,

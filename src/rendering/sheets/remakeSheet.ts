@@ -29,7 +29,7 @@ const SECTION_GAP = 14;
 const PANE_GAP = 6;
 const RATINGS_WIDTH = 80;
 const SINGLE_PANE_WIDTH = 330;
-/** Leaves room for a two-line title on US Letter. */
+/** Leaves space for a two-line title on US Letter. */
 const CENTERED_PANE_WIDTH = 400;
 
 function layoutCaptionedPane(

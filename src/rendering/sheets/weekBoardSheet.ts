@@ -39,7 +39,7 @@ const DAY_COLUMN_WIDTH = 80;
 /** By the week's remake count, from one. A quiet week gets larger photos, and four fit on a page. */
 const ENTRY_PANE_WIDTHS = [207, 120, 96];
 const MIN_ENTRY_PANE_WIDTH = 70;
-/** With less room than this beside the photos, the text goes above them. */
+/** With less width than this beside the photos, the text goes above them. */
 const MIN_TEXT_WIDTH = 150;
 
 function createPane(remake: PaneNode['remake'], crop: Crop, width: number): PaneNode {

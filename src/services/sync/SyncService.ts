@@ -71,20 +71,20 @@ export async function createSyncService(
     } else {
       retryTimer.schedule();
     }
-    downloader.resume();
+    downloader.resumeDownloads();
   }
 
   function synchronize(): Promise<void> {
     return passes.runNow({ isRetry: true });
   }
 
-  function reconnect(): void {
+  function reconnectAndSync(): void {
     liveUpdates.connect();
     void synchronize();
   }
 
   function handleLocalEdit(): void {
-    status.refresh().catch(crashReporter.captureError);
+    status.refreshStatus().catch(crashReporter.captureError);
     passes.runSoon();
   }
 
@@ -101,10 +101,10 @@ export async function createSyncService(
             handleLocalEdit();
           }
         }),
-        network.connectivity.subscribe(reconnect),
-        lifecycle.onForeground(reconnect),
+        network.connectivity.subscribe(reconnectAndSync),
+        lifecycle.onForeground(reconnectAndSync),
       ];
-      reconnect();
+      reconnectAndSync();
     },
 
     async stop() {

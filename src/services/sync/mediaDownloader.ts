@@ -29,7 +29,7 @@ export interface MediaDownloader {
   store: StoreApi<MediaDownloads>;
   addMissingFiles(files: MediaFile[]): void;
   /** Starts the background downloads, unless a failure still waits for its retry. */
-  resume(): void;
+  resumeDownloads(): void;
   clearFailure(): void;
   /** Downloads the file ahead of the others. */
   requestFile(fileName: string): Promise<void>;
@@ -48,10 +48,10 @@ export async function createMediaDownloader(
     downloadedCount: 0,
     errorCode: null,
   }));
-  const queue = createDownloadQueue(download);
+  const queue = createDownloadQueue(downloadQueuedFile);
   const retryTimer = createRetryTimer(RETRY_DELAYS_MS, () => {
     clearFailure();
-    resume();
+    resumeDownloads();
   });
 
   function addMissingFiles(files: MediaFile[]): void {
@@ -89,7 +89,7 @@ export async function createMediaDownloader(
     retryTimer.schedule();
   }
 
-  async function download(fileName: string): Promise<void> {
+  async function downloadQueuedFile(fileName: string): Promise<void> {
     try {
       await downloadFile(kitchen, signal, fileName);
       recordSuccess(fileName);
@@ -103,7 +103,7 @@ export async function createMediaDownloader(
     store.setState({ errorCode: null });
   }
 
-  function resume(): void {
+  function resumeDownloads(): void {
     if (store.getState().errorCode !== null) {
       return;
     }
@@ -133,7 +133,7 @@ export async function createMediaDownloader(
   return {
     store,
     addMissingFiles,
-    resume,
+    resumeDownloads,
     clearFailure,
     requestFile,
     async drain() {

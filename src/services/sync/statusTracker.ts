@@ -15,7 +15,7 @@ export interface StatusTracker {
   store: StoreApi<SyncStatus>;
   scheduleRefresh(isLogChanged: boolean): void;
   /** Refreshes now, instead of the scheduled time. */
-  refresh(): Promise<void>;
+  refreshStatus(): Promise<void>;
   /** `errorCode` is that of a pass that failed as a whole. */
   finishPass(errorCode: string | null): Promise<void>;
   cancelRefresh(): void;
@@ -53,7 +53,7 @@ export async function createStatusTracker(kitchen: KitchenContext): Promise<Stat
     timer = undefined;
   }
 
-  async function refresh(): Promise<void> {
+  async function refreshStatus(): Promise<void> {
     cancelRefresh();
     if (hasUnreportedChange) {
       hasUnreportedChange = false;
@@ -65,17 +65,17 @@ export async function createStatusTracker(kitchen: KitchenContext): Promise<Stat
 
   return {
     store,
-    refresh,
+    refreshStatus,
     cancelRefresh,
     scheduleRefresh(isLogChanged) {
       hasUnreportedChange ||= isLogChanged;
       timer ??= setTimeout(() => {
-        refresh().catch(kitchen.adapters.crashReporter.captureError);
+        refreshStatus().catch(kitchen.adapters.crashReporter.captureError);
       }, REFRESH_INTERVAL_MS);
     },
     finishPass(errorCode) {
       passErrorCode = errorCode;
-      return refresh();
+      return refreshStatus();
     },
   };
 }

@@ -26,8 +26,8 @@ const PANE_WIDTH = 300;
 const PORTRAIT = { width: 1080, height: 1440 };
 const LANDSCAPE = { width: 1440, height: 1080 };
 
-const numberBetween = (min, max) => fc.double({ min, max, noNaN: true });
-const anyPoint = fc.record({ x: numberBetween(0, 1), y: numberBetween(0, 1) });
+const createNumberArbitrary = (min, max) => fc.double({ min, max, noNaN: true });
+const anyPoint = fc.record({ x: createNumberArbitrary(0, 1), y: createNumberArbitrary(0, 1) });
 const anyPhoto = fc.record({
   width: fc.integer({ min: 200, max: 2560 }),
   height: fc.integer({ min: 200, max: 2560 }),
@@ -35,14 +35,14 @@ const anyPhoto = fc.record({
 const anySource = fc.record({
   photo: anyPhoto,
   alignment: fc.record({
-    offsetX: numberBetween(-1, 1),
-    offsetY: numberBetween(-1, 1),
-    scale: numberBetween(0.25, 4),
-    rotationRadians: numberBetween(-Math.PI, Math.PI),
+    offsetX: createNumberArbitrary(-1, 1),
+    offsetY: createNumberArbitrary(-1, 1),
+    scale: createNumberArbitrary(0.25, 4),
+    rotationRadians: createNumberArbitrary(-Math.PI, Math.PI),
   }),
 });
 const anyCrop = fc
-  .tuple(anyPoint, numberBetween(0.2, 1))
+  .tuple(anyPoint, createNumberArbitrary(0.2, 1))
   .map(([origin, size]) => createCrop(origin, size));
 
 function checkProperty(...propertyArguments) {
@@ -122,7 +122,10 @@ describe('coordinate transforms', () => {
 
 describe('crops', () => {
   it('stays inside the frame after any move', () => {
-    const anyDelta = fc.record({ x: numberBetween(-3, 3), y: numberBetween(-3, 3) });
+    const anyDelta = fc.record({
+      x: createNumberArbitrary(-3, 3),
+      y: createNumberArbitrary(-3, 3),
+    });
     checkProperty(anyCrop, anyDelta, (crop, delta) => {
       const { x, y, w, h } = moveCrop(crop, delta);
 
@@ -143,7 +146,7 @@ describe('crops', () => {
   });
 
   it('keeps the frame point under the anchor while zooming in', () => {
-    checkProperty(anyCrop, anyPoint, numberBetween(0.2, 1), (crop, anchor, factor) => {
+    checkProperty(anyCrop, anyPoint, createNumberArbitrary(0.2, 1), (crop, anchor, factor) => {
       const resized = resizeCrop(crop, crop.w * factor, anchor);
 
       expectSamePoint(mapPaneToFrame(anchor, resized), mapPaneToFrame(anchor, crop));

@@ -14,21 +14,21 @@ const anyRequests = fc.array(
   { maxLength: 12 }
 );
 
-function layoutAt(anchors) {
+function layoutLabelsAt(anchors) {
   const requests = anchors.map(anchor => ({ anchor, size: LABEL_SIZE }));
   return layoutPinLabels(requests, PANE, METRICS);
 }
 
-it('puts a label right of its dot when there is room', () => {
-  expect(layoutAt([{ x: 50, y: 100 }])[0]).toMatchObject({ x: 62, y: 89 });
+it('puts a label right of its dot when it fits there', () => {
+  expect(layoutLabelsAt([{ x: 50, y: 100 }])[0]).toMatchObject({ x: 62, y: 89 });
 });
 
 it('flips a label to the left at the right edge', () => {
-  expect(layoutAt([{ x: 180, y: 100 }])[0]).toMatchObject({ x: 108, y: 89 });
+  expect(layoutLabelsAt([{ x: 180, y: 100 }])[0]).toMatchObject({ x: 108, y: 89 });
 });
 
 it('marks a label as overlapping when every side of its dot is taken', () => {
-  const layouts = layoutAt(Array(5).fill({ x: 97, y: 129 }));
+  const layouts = layoutLabelsAt(Array(5).fill({ x: 97, y: 129 }));
 
   expect(layouts.at(-1).isOverlapping).toBe(true);
 });

@@ -13,7 +13,7 @@ import { useAppTheme } from '@styles/theme';
 import { formatDate } from '@translations/dateLabels';
 import { formatShortWeekday } from '@translations/weekLabels';
 
-/** Seven columns leave no room for larger text. */
+/** Seven columns leave no space for larger text. */
 const MAX_TEXT_SCALE = 1.15;
 /** Extends the touch target over the weekday and the gaps between tiles. */
 const TILE_HIT_SLOP = { top: 22, left: 2, right: 2 };

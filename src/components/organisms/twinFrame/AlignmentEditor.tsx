@@ -33,8 +33,8 @@ export function AlignmentEditor({ comparison }: AlignmentEditorProps): ReactElem
       title={t('twinFrame.alignment.title')}
       subtitle={t('twinFrame.alignment.subtitle')}
       confirmLabel={t('twinFrame.alignment.confirm')}
-      changes={{ alignment: alignment.settled }}
-      onReset={() => alignment.settle(DEFAULT_ALIGNMENT)}
+      changes={{ alignment: alignment.committed }}
+      onReset={() => alignment.commitValue(DEFAULT_ALIGNMENT)}
     >
       <View style={[layout.fill, layout.gutter]}>
         <FittedPane>
@@ -59,10 +59,10 @@ export function AlignmentEditor({ comparison }: AlignmentEditorProps): ReactElem
         {reference && (
           <SliderRow
             label={t('twinFrame.sliders.opacity')}
-            value={opacity.settled}
+            value={opacity.committed}
             range={OPACITY_RANGE}
             onSlide={value => opacity.live.set(value)}
-            onSettle={opacity.settle}
+            onSettle={opacity.commitValue}
           />
         )}
       </View>

@@ -59,7 +59,7 @@ export function AlignmentSliders({ photo, alignment }: AlignmentSlidersProps): R
   const { t } = useTranslation();
   const [controlName, setControlName] = useState<ControlName>('scale');
   const control = CONTROLS[controlName];
-  const source = { photo, alignment: alignment.settled };
+  const source = { photo, alignment: alignment.committed };
   return (
     <>
       <SegmentedControl
@@ -71,10 +71,10 @@ export function AlignmentSliders({ photo, alignment }: AlignmentSlidersProps): R
       <SliderRow
         key={controlName}
         label={t(`twinFrame.sliders.${controlName}`)}
-        value={control.getValue(alignment.settled)}
+        value={control.getValue(alignment.committed)}
         range={control.range}
         onSlide={value => alignment.live.set(control.applyValue(source, value))}
-        onSettle={value => alignment.settle(control.applyValue(source, value))}
+        onSettle={value => alignment.commitValue(control.applyValue(source, value))}
       />
     </>
   );

@@ -36,7 +36,7 @@ interface ComparisonStageProps {
   ghosts: GhostPin[];
   showsHeightGuide: boolean;
   hasOtherAttempts: boolean;
-  /** The room for the photos. */
+  /** The space for the photos. */
   bounds: Size;
   onPickReference(): void;
 }
@@ -67,7 +67,7 @@ export function ComparisonStage({
   const viewport = useLiveValue(FULL_CROP);
   const liveViewport = viewport.live;
   const liveCrop = useDerivedValue(() => nestCrop(crop, liveViewport.get()));
-  const isZoomed = viewport.settled.w < 1;
+  const isZoomed = viewport.committed.w < 1;
   const gesture = useCropGesture(viewport, { paneWidth, isPanEnabled: isZoomed });
 
   const renderPane = (role: PaneRole, attempt: Attempt) => (
@@ -77,7 +77,7 @@ export function ComparisonStage({
         attempt={attempt}
         ghosts={role === 'remake' ? ghosts : []}
         liveCrop={liveCrop}
-        settledCrop={nestCrop(crop, viewport.settled)}
+        committedCrop={nestCrop(crop, viewport.committed)}
         width={paneWidth}
         // The divider would cut through labels.
         collapsesLabels={isStacked && mode === 'wipe'}
@@ -107,7 +107,7 @@ export function ComparisonStage({
       icon={isZoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
       label={t(isZoomed ? 'twinFrame.zoomOut' : 'twinFrame.zoomIn')}
       color={isStacked ? 'onPhotoScrim' : 'onSurfaceVariant'}
-      onPress={() => viewport.settle(isZoomed ? FULL_CROP : BUTTON_ZOOM_CROP)}
+      onPress={() => viewport.commitValue(isZoomed ? FULL_CROP : BUTTON_ZOOM_CROP)}
       style={
         isStacked ? [styles.floatingZoom, { backgroundColor: colors.photoScrim }] : styles.zoom
       }

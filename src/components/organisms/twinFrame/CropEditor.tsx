@@ -49,8 +49,8 @@ export function CropEditor({ comparison: { remake, reference } }: CropEditorProp
       title={t('twinFrame.crop.title')}
       subtitle={t('twinFrame.crop.hint')}
       confirmLabel={t('twinFrame.crop.confirm')}
-      changes={{ crop: crop.settled }}
-      onReset={() => crop.settle(FULL_CROP)}
+      changes={{ crop: crop.committed }}
+      onReset={() => crop.commitValue(FULL_CROP)}
     >
       <View onLayout={handleLayout} style={styles.photos}>
         {size && (

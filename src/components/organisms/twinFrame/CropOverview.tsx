@@ -29,7 +29,7 @@ interface CropOverviewProps {
 export function CropOverview({ remake, crop, width }: CropOverviewProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const { live, release } = crop;
+  const { live, commitLiveValue } = crop;
 
   const pan = Gesture.Pan()
     .minDistance(0)
@@ -38,13 +38,13 @@ export function CropOverview({ remake, crop, width }: CropOverviewProps): ReactE
       'worklet';
       live.set(moveCrop(live.get(), convertPixelsToPane({ x: changeX, y: changeY }, width)));
     })
-    .onEnd(release);
+    .onEnd(commitLiveValue);
   const pinch = Gesture.Pinch()
     .onChange(({ scaleChange }) => {
       'worklet';
       live.set(resizeCrop(live.get(), live.get().w * scaleChange, CENTER));
     })
-    .onEnd(release);
+    .onEnd(commitLiveValue);
 
   const rectangleStyle = useAnimatedStyle(() => {
     const origin = convertPaneToPixels(live.get(), width);

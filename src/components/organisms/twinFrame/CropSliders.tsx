@@ -15,21 +15,25 @@ interface CropSlidersProps {
   crop: LiveValue<Crop>;
 }
 
-export function CropSliders({ crop: { live, settled, settle } }: CropSlidersProps): ReactElement {
+export function CropSliders({
+  crop: { live, committed, commitValue },
+}: CropSlidersProps): ReactElement {
   const { t } = useTranslation();
-  const slack = 1 - settled.w;
+  const maxOffset = 1 - committed.w;
 
   const createHandlers = (getCrop: (value: number) => Crop) => ({
     onSlide: (value: number) => live.set(getCrop(value)),
-    onSettle: (value: number) => settle(getCrop(value)),
+    onSettle: (value: number) => commitValue(getCrop(value)),
   });
   const renderPositionSlider = (axis: 'x' | 'y', label: string) => (
     <SliderRow
       label={label}
-      value={slack === 0 ? 0.5 : settled[axis] / slack}
+      value={maxOffset === 0 ? 0.5 : committed[axis] / maxOffset}
       range={POSITION_RANGE}
-      isDisabled={slack === 0}
-      {...createHandlers(value => createCrop({ ...settled, [axis]: value * slack }, settled.w))}
+      isDisabled={maxOffset === 0}
+      {...createHandlers(value =>
+        createCrop({ ...committed, [axis]: value * maxOffset }, committed.w)
+      )}
     />
   );
 
@@ -37,9 +41,9 @@ export function CropSliders({ crop: { live, settled, settle } }: CropSlidersProp
     <View style={layout.gutter}>
       <SliderRow
         label={t('twinFrame.sliders.zoom')}
-        value={1 / settled.w}
+        value={1 / committed.w}
         range={ZOOM_RANGE}
-        {...createHandlers(zoom => resizeCrop(settled, 1 / zoom, CENTER))}
+        {...createHandlers(zoom => resizeCrop(committed, 1 / zoom, CENTER))}
       />
       {renderPositionSlider('x', t('twinFrame.sliders.horizontal'))}
       {renderPositionSlider('y', t('twinFrame.sliders.vertical'))}

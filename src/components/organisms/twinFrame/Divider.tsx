@@ -26,7 +26,7 @@ interface DividerProps {
 export function Divider({
   label,
   axis,
-  position: { live, settled, settle, release },
+  position: { live, committed, commitValue, commitLiveValue },
   travel,
 }: DividerProps): ReactElement {
   const { colors } = useAppTheme();
@@ -39,7 +39,7 @@ export function Divider({
       'worklet';
       live.set(clamp(live.get() + (isVertical ? changeX : changeY) / travel, 0, 1));
     })
-    .onEnd(release);
+    .onEnd(commitLiveValue);
 
   const offsetStyle = useAnimatedStyle(() => {
     const offset = live.get() * travel - MIN_TOUCH_SIZE / 2;
@@ -48,7 +48,7 @@ export function Divider({
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
-    settle(clamp(settled + direction * ACCESSIBILITY_STEP, 0, 1));
+    commitValue(clamp(committed + direction * ACCESSIBILITY_STEP, 0, 1));
   }
 
   const fill = { backgroundColor: isVertical ? colors.photoLabel : colors.coin };
@@ -61,7 +61,7 @@ export function Divider({
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={100}
-        aria-valuenow={Math.round(settled * 100)}
+        aria-valuenow={Math.round(committed * 100)}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={handleAccessibilityAction}
         style={[isVertical ? styles.column : styles.row, offsetStyle]}

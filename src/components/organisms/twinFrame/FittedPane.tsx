@@ -9,7 +9,7 @@ interface FittedPaneProps {
   children(paneWidth: number): ReactNode;
 }
 
-/** Takes the remaining room of a column and centers the largest pane that fits in it. */
+/** Takes the remaining space of a column and centers the largest pane that fits in it. */
 export function FittedPane({ children }: FittedPaneProps): ReactElement {
   const [size, handleLayout] = useMeasuredSize();
   return (

@@ -18,7 +18,7 @@ interface PinnedPaneProps {
   attempt: Attempt;
   ghosts?: GhostPin[];
   liveCrop: DerivedValue<Crop>;
-  settledCrop: Crop;
+  committedCrop: Crop;
   width: number;
   collapsesLabels: boolean;
 }
@@ -29,7 +29,7 @@ export function PinnedPane({
   attempt,
   ghosts = [],
   liveCrop,
-  settledCrop,
+  committedCrop,
   width,
   collapsesLabels,
 }: PinnedPaneProps): ReactElement {
@@ -49,7 +49,7 @@ export function PinnedPane({
       <PinLayer
         pins={attempt.pins}
         ghosts={ghosts}
-        view={{ source: { photo, alignment }, liveCrop, settledCrop, paneWidth: width }}
+        view={{ source: { photo, alignment }, liveCrop, committedCrop, paneWidth: width }}
         selectedPinId={openPinId}
         collapsesLabels={collapsesLabels}
         onPressPin={togglePin}
