@@ -7,7 +7,7 @@ export function getKitchenDirectory(kitchenId: string): string {
   return `kitchens/${kitchenId}`;
 }
 
-export function getMediaDirectory(kitchenId: string): string {
+function getMediaDirectory(kitchenId: string): string {
   return `${getKitchenDirectory(kitchenId)}/media`;
 }
 

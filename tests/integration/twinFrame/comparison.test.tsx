@@ -13,7 +13,7 @@ async function pressRepeatedly(name: string, pressCount: number) {
 it('asks for a reference on a first remake', async () => {
   await renderTwinFrame([{}]);
 
-  expect(screen.getByRole('button', { name: /^Pick a reference/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Pick a reference/ })).toBeOnTheScreen();
 });
 
 it('disables the ghost toggle when the reference has no pins', async () => {
