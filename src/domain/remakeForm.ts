@@ -23,8 +23,8 @@ export interface RemakeFormValues extends Pick<
   'cookedOn' | 'referenceRemakeId' | NoteField
 > {
   photo: Photo | null;
-  /** False once the cook has replaced the photo and chosen to remove its pins. */
-  keepsPins: boolean;
+  /** Whether a replaced photo's pins stay. Null until the cook has answered that question. */
+  keepsPins: boolean | null;
   /** False while the reference is the default one, which follows `cookedOn`. */
   isReferenceChosen: boolean;
 }
@@ -77,6 +77,14 @@ export function getRemakeValues(remake: Remake): RemakeFormValues {
     keepsPins: true,
     isReferenceChosen: true,
   };
+}
+
+/** Returns the values that change when `photo` is chosen. A remake with pins needs a new answer. */
+export function getPhotoValues(
+  photo: Photo,
+  remake: Remake | null
+): Pick<RemakeFormValues, 'photo' | 'keepsPins'> {
+  return { photo, keepsPins: remake && remake.pins.length > 0 ? null : true };
 }
 
 /** Returns a sort key that follows every remake already stored for `cookedOn`. */

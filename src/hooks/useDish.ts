@@ -19,11 +19,13 @@ import {
 
 import { useKitchen } from './useKitchen';
 
+/** Not cached after use: the form keeps the first dish that it gets, so that one must be current. */
 export function useDish(dishId: string | null): UseQueryResult<Dish | null> {
   const kitchen = useKitchen();
   return useQuery({
     queryKey: ['log', 'dish', dishId],
     queryFn: () => (dishId === null ? null : loadDish(kitchen, dishId)),
+    gcTime: 0,
   });
 }
 

@@ -16,6 +16,6 @@ export const remakeFormSchema = z.object({
   pantryNote: noteSchema,
   methodNote: noteSchema,
   vsLastNote: noteSchema,
-  keepsPins: z.boolean(),
+  keepsPins: z.boolean().nullable(),
   isReferenceChosen: z.boolean(),
 });

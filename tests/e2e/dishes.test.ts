@@ -52,6 +52,26 @@ it('asks before it discards a typed dish name', async () => {
   expect(await getTextField(page, 'Name').inputValue()).toBe('Focaccia');
 });
 
+it('opens the form with a name that changed since the form was last open', async () => {
+  const phone = await openPhone();
+  const { page } = phone;
+  await phone.signIn();
+  await addDish(phone, 'Pancakes');
+  await getButton(page, 'Edit dish').click();
+  await getTextField(page, 'Name').waitFor();
+  await getButton(page, 'Close').click();
+  await page.evaluate(async () => {
+    const { kitchen } = window.previewTools.services.session.store.getState();
+    await kitchen.database.write(executor => executor.run("UPDATE dishes SET name = 'Crêpes'"));
+    kitchen.changes.emit({ topic: 'log', origin: 'remote' });
+  });
+  await page.getByRole('heading', { name: 'Crêpes' }).waitFor();
+
+  await getButton(page, 'Edit dish').click();
+
+  expect(await getTextField(page, 'Name').inputValue()).toBe('Crêpes');
+});
+
 it('states how many remakes go with a dish before it deletes the dish', async () => {
   const { page } = await openSmallLog();
   await page.getByRole('button', { name: 'Loaf 1' }).click();

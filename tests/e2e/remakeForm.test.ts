@@ -110,6 +110,19 @@ describe('the draft', () => {
     expect(await page.getByRole('img', { name: 'Chosen photo' }).isVisible()).toBe(true);
   });
 
+  it('is asked about when the cook leaves while the photo is still importing', async () => {
+    const { page } = await openFirstRemakeForm();
+    await page.evaluate(() => {
+      window.previewTools.services.adapters.imageEncoder.encodeJpeg = () => new Promise(() => {});
+    });
+    await getButton(page, 'Camera').click();
+    await getButton(page, 'Take photo').click();
+
+    await getButton(page, 'Close').click();
+
+    expect(await getButton(page, 'Keep draft').getAttribute('aria-busy')).toBe('true');
+  });
+
   it('is gone after the cook leaves and discards it', async () => {
     const { page } = await openFirstRemakeForm();
     await getTextField(page, 'Pantry').fill('280 ml buttermilk');

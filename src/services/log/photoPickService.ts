@@ -2,7 +2,7 @@ import type { PickedPhoto } from '@adapters/photos';
 import { readSetting, writeSetting, type Setting } from '@database/repositories/settingRepository';
 import { toCalendarDate, type CalendarDate } from '@domain/calendarDates';
 import type { Photo } from '@domain/entities';
-import { parseCaptureDate, type RemakeFormTarget } from '@domain/remakeForm';
+import { getPhotoValues, parseCaptureDate, type RemakeFormTarget } from '@domain/remakeForm';
 
 import type { KitchenContext } from '../Kitchen';
 import { importPhoto } from '../media/importMedia';
@@ -68,7 +68,8 @@ export async function recoverInterruptedPick(
   const pendingPhoto = await kitchen.adapters.photoPicker.getPendingPhoto();
   if (form && pendingPhoto) {
     const photo = await importPhoto(kitchen, pendingPhoto.uri);
-    await saveDraft(kitchen, form, { ...form.initialValues, ...form.draftValues, photo });
+    const photoValues = getPhotoValues(photo, form.remake);
+    await saveDraft(kitchen, form, { ...form.initialValues, ...form.draftValues, ...photoValues });
   }
   return form && target;
 }

@@ -13,11 +13,13 @@ import {
   getUnsavedRemakeCursor,
   type RemakeFormState,
   type RemakeFormTarget,
+  type RemakeFormValues,
   type ValidRemakeFormValues,
 } from '@domain/remakeForm';
 
 import type { KitchenContext } from '../Kitchen';
-import { createRemake, updateRemake, type RemakeInput } from './remakeService';
+import { editLog } from './editLog';
+import { insertRemake, updateRemake, type RemakeInput } from './remakeService';
 
 /** Returns the dish's reference, or else the attempt before a remake added on `cookedOn`. */
 async function findDefaultReference(
@@ -38,6 +40,21 @@ export function loadDefaultReference(
   return kitchen.database.read(executor => findDefaultReference(executor, dish, cookedOn));
 }
 
+/** A new remake's reference is the current default, unless the cook chose one that still exists. */
+async function refreshDraftReference(
+  executor: Executor,
+  dish: Dish,
+  values: RemakeFormValues
+): Promise<RemakeFormValues> {
+  const { cookedOn, referenceRemakeId, isReferenceChosen } = values;
+  const isDeleted = referenceRemakeId !== null && !(await findAttempt(executor, referenceRemakeId));
+  if (isReferenceChosen && !isDeleted) {
+    return values;
+  }
+  const reference = await findDefaultReference(executor, dish, cookedOn);
+  return { ...values, referenceRemakeId: reference?.id ?? null, isReferenceChosen: false };
+}
+
 /** Returns null when the dish, or the remake to edit, no longer exists. */
 export function loadRemakeFormState(
   kitchen: KitchenContext,
@@ -52,15 +69,20 @@ export function loadRemakeFormState(
       return null;
     }
     const newestAttempts = await listDishAttempts(executor, dish.id, { limit: 2 });
+    const initialValues = remake
+      ? getRemakeValues(remake)
+      : createInitialValues(today, await findDefaultReference(executor, dish, today));
+    const draftValues = (await findDraft(executor, target))?.values ?? null;
     return {
       target,
       dish,
       remake,
       hasOtherAttempts: newestAttempts.some(attempt => attempt.id !== remake?.id),
-      initialValues: remake
-        ? getRemakeValues(remake)
-        : createInitialValues(today, await findDefaultReference(executor, dish, today)),
-      draftValues: (await findDraft(executor, target))?.values ?? null,
+      initialValues,
+      draftValues:
+        draftValues && !remake
+          ? await refreshDraftReference(executor, dish, { ...initialValues, ...draftValues })
+          : draftValues,
       lastNightDate: remake ? null : getLastNightDate(now),
     };
   });
@@ -83,7 +105,7 @@ async function saveEdit(
   }
 }
 
-/** Returns the remake's id. The draft is deleted only after the remake is stored. */
+/** Stores the remake, deletes its draft and returns its id. */
 export async function saveRemakeForm(
   kitchen: KitchenContext,
   { target, remake }: RemakeFormState,
@@ -92,9 +114,15 @@ export async function saveRemakeForm(
   const { cookedOn, photo, referenceRemakeId, pantryNote, methodNote, vsLastNote } = values;
   const fields = { cookedOn, photo, referenceRemakeId, pantryNote, methodNote, vsLastNote };
   if (remake) {
-    await saveEdit(kitchen, remake, fields, values.keepsPins);
+    await saveEdit(kitchen, remake, fields, values.keepsPins ?? true);
+    await kitchen.database.write(executor => deleteDraft(executor, target));
+    return remake.id;
   }
-  const { id } = remake ?? (await createRemake(kitchen, { ...fields, dishId: target.dishId }));
-  await kitchen.database.write(executor => deleteDraft(executor, target));
-  return id;
+  // One transaction, because a draft that outlived its remake would be saved a second time.
+  return editLog(kitchen, async (executor, createdAt) => {
+    const id = kitchen.adapters.createId();
+    await insertRemake(executor, { ...fields, dishId: target.dishId, id, createdAt });
+    await deleteDraft(executor, target);
+    return id;
+  });
 }

@@ -37,23 +37,29 @@ async function validateRemake(executor: Executor, remake: Remake): Promise<void>
   }
 }
 
+/** Runs inside `editLog`, for a caller whose transaction holds more than the remake. */
+export async function insertRemake(
+  executor: Executor,
+  input: RemakeInput & Pick<Remake, 'id' | 'createdAt'>
+): Promise<Remake> {
+  await requireDish(executor, input.dishId);
+  const remake: Remake = {
+    ...input,
+    crop: FULL_CROP,
+    alignment: DEFAULT_ALIGNMENT,
+    qualityRatings: null,
+    pins: [],
+    updatedAt: input.createdAt,
+  };
+  await validateRemake(executor, remake);
+  await storeEditedRemake(executor, remake);
+  return remake;
+}
+
 export function createRemake(kitchen: KitchenContext, input: RemakeInput): Promise<Remake> {
-  return editLog(kitchen, async (executor, timestamp) => {
-    await requireDish(executor, input.dishId);
-    const remake: Remake = {
-      ...input,
-      id: kitchen.adapters.createId(),
-      crop: FULL_CROP,
-      alignment: DEFAULT_ALIGNMENT,
-      qualityRatings: null,
-      pins: [],
-      createdAt: timestamp,
-      updatedAt: timestamp,
-    };
-    await validateRemake(executor, remake);
-    await storeEditedRemake(executor, remake);
-    return remake;
-  });
+  return editLog(kitchen, (executor, createdAt) =>
+    insertRemake(executor, { ...input, id: kitchen.adapters.createId(), createdAt })
+  );
 }
 
 /**

@@ -1,14 +1,15 @@
 import { listDrafts } from '@database/repositories/draftRepository';
 import { getMediaPath } from '@services/kitchenPaths';
-import { deleteDish } from '@services/log/dishService';
+import { deleteDish, loadDishOverview, setDishReference } from '@services/log/dishService';
 import { deleteOrphanedDrafts, loadDraftSummaries, saveDraft } from '@services/log/draftService';
 import { pickPhoto, recoverInterruptedPick } from '@services/log/photoPickService';
 import { loadRemakeFormState, saveRemakeForm } from '@services/log/remakeFormService';
+import { deleteRemake } from '@services/log/remakeService';
 import { importPhoto } from '@services/media/importMedia';
 
 import { createTestPhone } from '../../support/createTestPhone';
 import { createJpeg, createTemporaryUri } from '../../support/images';
-import { addDish, addRemake, buildPhoto } from '../../support/logFixtures';
+import { addDish, addRemake, buildPhoto, buildPin } from '../../support/logFixtures';
 
 let phone;
 let target;
@@ -74,6 +75,19 @@ describe('a draft', () => {
     expect(await loadDraftValues()).toBeNull();
   });
 
+  it('that cannot be deleted leaves its remake unsaved', async () => {
+    const { state, values } = await fillForm({ photo: buildPhoto() });
+    await phone.kitchen.database.write(executor =>
+      executor.run(
+        "CREATE TRIGGER fail BEFORE DELETE ON drafts BEGIN SELECT RAISE(ABORT, 'full'); END"
+      )
+    );
+
+    await expect(saveRemakeForm(phone.kitchen, state, values)).rejects.toThrow();
+
+    expect((await loadDishOverview(phone.kitchen, target.dishId)).remakeCount).toBe(0);
+  });
+
   it('of a deleted dish is not offered', async () => {
     await fillForm({ methodNote: 'Top rack' });
 
@@ -91,6 +105,38 @@ describe('a draft', () => {
     await deleteOrphanedDrafts(phone.kitchen);
 
     expect(await phone.kitchen.database.read(listDrafts)).toMatchObject([{ target }]);
+  });
+});
+
+describe('the reference of a restored draft', () => {
+  let first;
+  let second;
+
+  beforeEach(async () => {
+    first = await addRemake(phone.kitchen, target.dishId, { cookedOn: '2027-01-01' });
+    second = await addRemake(phone.kitchen, target.dishId, { cookedOn: '2027-01-02' });
+  });
+
+  it('follows a dish reference that was set meanwhile', async () => {
+    await fillForm({ methodNote: 'Top rack' });
+
+    await setDishReference(phone.kitchen, target.dishId, first.id);
+
+    expect((await loadDraftValues()).referenceRemakeId).toBe(first.id);
+  });
+
+  it('stays the one that the cook chose', async () => {
+    await fillForm({ referenceRemakeId: first.id, isReferenceChosen: true });
+
+    expect((await loadDraftValues()).referenceRemakeId).toBe(first.id);
+  });
+
+  it('becomes the default when the chosen one is deleted', async () => {
+    await fillForm({ referenceRemakeId: first.id, isReferenceChosen: true });
+
+    await deleteRemake(phone.kitchen, first.id);
+
+    expect((await loadDraftValues()).referenceRemakeId).toBe(second.id);
   });
 });
 
@@ -123,6 +169,15 @@ describe('a kill while the camera is open', () => {
     await recoverInterruptedPick(phone.kitchen);
 
     expect(await loadDraftValues()).toMatchObject({ methodNote: 'Top rack', photo: { width: 30 } });
+  });
+
+  it('leaves the question about the pins open when it replaces a pinned photo', async () => {
+    target.remakeId = (await addRemake(phone.kitchen, target.dishId, { pins: [buildPin()] })).id;
+    await restartDuringPick({ uri: createTemporaryUri(await createJpeg()), exifDateTime: null });
+
+    await recoverInterruptedPick(phone.kitchen);
+
+    expect((await loadDraftValues()).keepsPins).toBeNull();
   });
 
   it('is recovered from only once', async () => {

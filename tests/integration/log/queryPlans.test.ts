@@ -18,16 +18,16 @@ let planSteps = [];
 
 function createExplainingEngine() {
   const engine = createSqlJsEngine(new Map());
-  async function open(databaseName) {
+  async function openDatabase(databaseName) {
     const connection = await engine.open(databaseName);
-    async function query(sql, parameters) {
+    async function runQuery(sql, parameters) {
       const plan = await connection.query(`EXPLAIN QUERY PLAN ${sql}`, parameters);
       planSteps.push(...plan.map(row => row.at(-1)));
       return connection.query(sql, parameters);
     }
-    return { ...connection, query };
+    return { ...connection, query: runQuery };
   }
-  return { ...engine, open };
+  return { ...engine, open: openDatabase };
 }
 
 async function listFullScans(runOperation) {

@@ -44,7 +44,7 @@ export function DishForm({ dish, onSaved }: DishFormProps): ReactElement {
   });
   const save = useSaveDish(initialDish);
   const { submit, isSaving } = useFormSubmission(save, onSaved);
-  const leaveConfirmation = useLeaveConfirmation(isDirty && !isSaving);
+  const leaveConfirmation = useLeaveConfirmation((isDirty || photoImport.isImporting) && !isSaving);
 
   function submitForm(): void {
     if (!photoImport.isImporting) {

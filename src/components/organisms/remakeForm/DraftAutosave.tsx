@@ -14,10 +14,12 @@ import type { RemakeFormApi } from '@hooks/useRemakeForm';
 interface DraftAutosaveProps {
   form: RemakeFormApi;
   state: RemakeFormState;
+  /** The photo is in no field yet, and a camera's photo exists nowhere else. */
+  isImportingPhoto: boolean;
 }
 
 /** Stores each change of the form as a draft, and asks what to do with it when the cook leaves. */
-export function DraftAutosave({ form, state }: DraftAutosaveProps): ReactElement {
+export function DraftAutosave({ form, state, isImportingPhoto }: DraftAutosaveProps): ReactElement {
   const { t } = useTranslation();
   const { control, subscribe, getValues } = form;
   const { mutate: saveDraft, error } = useSaveDraft(state);
@@ -25,7 +27,7 @@ export function DraftAutosave({ form, state }: DraftAutosaveProps): ReactElement
     control,
     compute: (values: RemakeFormValues) => hasChangedFields(state.initialValues, values),
   });
-  const leaveConfirmation = useLeaveConfirmation(hasChanges);
+  const leaveConfirmation = useLeaveConfirmation(hasChanges || isImportingPhoto);
 
   useEffect(
     () => subscribe({ formState: { values: true }, callback: () => saveDraft({ ...getValues() }) }),
@@ -44,6 +46,7 @@ export function DraftAutosave({ form, state }: DraftAutosaveProps): ReactElement
             <>
               <PillButton
                 label={t('remakeForm.draft.keep')}
+                isLoading={isImportingPhoto}
                 onPress={() =>
                   saveDraft(getValues(), {
                     onSuccess: leaveConfirmation.confirm,

@@ -39,7 +39,12 @@ export function RemakeFields({
   const { setCookedOn, setReference } = useLinkedFieldSetters(form, state);
   return (
     <>
-      <RemakePhotoField control={control} photoImport={photoImport} reference={reference} />
+      <RemakePhotoField
+        control={control}
+        photoImport={photoImport}
+        reference={reference}
+        pinCount={state.remake?.pins.length ?? 0}
+      />
       <View style={styles.pickers}>
         <CookedOnField value={cookedOn} onChange={setCookedOn} />
         {state.hasOtherAttempts && (

@@ -3,12 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { PillButton } from '@components/atomic/PillButton';
-import { AppDialog } from '@components/dialogs/AppDialog';
 import { ScreenHeader } from '@components/molecules/ScreenHeader';
 import { FormLayout } from '@components/templates/FormLayout';
 import type { CalendarDate } from '@domain/calendarDates';
-import type { RemakeFormState } from '@domain/remakeForm';
+import { getPhotoValues, type RemakeFormState } from '@domain/remakeForm';
 import { useFormSubmission } from '@hooks/useFormSubmission';
 import { usePhotoImport } from '@hooks/usePhotoImport';
 import {
@@ -40,23 +38,17 @@ export function RemakeForm({ state, onSaved }: RemakeFormProps): ReactElement {
   const save = useSaveRemakeForm(state);
   const { submit, isSaving } = useFormSubmission(save, onSaved);
   const [capturedOn, setCapturedOn] = useState<CalendarDate | null>(null);
-  const [isAskingAboutPins, setIsAskingAboutPins] = useState(false);
   const attemptNumber = remake?.attemptNumber ?? (previous.data?.attemptNumber ?? 0) + 1;
-  const pinCount = remake?.pins.length ?? 0;
 
   const photoImport = usePhotoImport({
     recoveryTarget: target,
     onImported(imported, isFromLibrary) {
-      setValue('photo', imported.photo, { shouldValidate: true });
+      const { photo, keepsPins } = getPhotoValues(imported.photo, remake);
+      setValue('keepsPins', keepsPins);
+      setValue('photo', photo, { shouldValidate: true });
       setCapturedOn(isFromLibrary ? imported.capturedOn : null);
-      setIsAskingAboutPins(pinCount > 0);
     },
   });
-
-  function answerPinQuestion(keepsPins: boolean): void {
-    setValue('keepsPins', keepsPins);
-    setIsAskingAboutPins(false);
-  }
 
   function discardDraft(): void {
     reset(initialValues);
@@ -77,7 +69,9 @@ export function RemakeForm({ state, onSaved }: RemakeFormProps): ReactElement {
       <FormLayout
         footer={
           <>
-            {!isSaving && <DraftAutosave form={form} state={state} />}
+            {!isSaving && (
+              <DraftAutosave form={form} state={state} isImportingPhoto={photoImport.isImporting} />
+            )}
             <RemakeFormFooter
               control={control}
               isEdit={remake !== null}
@@ -98,26 +92,6 @@ export function RemakeForm({ state, onSaved }: RemakeFormProps): ReactElement {
           previousRemakeId={previous.data?.id ?? null}
         />
       </FormLayout>
-      {isAskingAboutPins && (
-        <AppDialog
-          title={t('remakeForm.pins.title', { count: pinCount })}
-          message={t('remakeForm.pins.message')}
-          onDismiss={() => answerPinQuestion(true)}
-          actions={
-            <>
-              <PillButton
-                label={t('remakeForm.pins.keep')}
-                onPress={() => answerPinQuestion(true)}
-              />
-              <PillButton
-                variant='tonal'
-                label={t('remakeForm.pins.remove')}
-                onPress={() => answerPinQuestion(false)}
-              />
-            </>
-          }
-        />
-      )}
     </>
   );
 }

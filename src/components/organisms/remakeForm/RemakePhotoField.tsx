@@ -8,18 +8,21 @@ import type { PhotoImport } from '@hooks/usePhotoImport';
 import type { RemakeFormApi } from '@hooks/useRemakeForm';
 
 import { PhotoField } from '../PhotoField';
+import { KeepPinsDialog } from './KeepPinsDialog';
 import { OverlayCamera } from './OverlayCamera';
 
 interface RemakePhotoFieldProps {
   control: RemakeFormApi['control'];
   photoImport: PhotoImport;
   reference: Attempt | null;
+  pinCount: number;
 }
 
 export function RemakePhotoField({
   control,
   photoImport,
   reference,
+  pinCount,
 }: RemakePhotoFieldProps): ReactElement {
   const { t } = useTranslation();
   const { field: photo } = useController({ control, name: 'photo' });
@@ -43,7 +46,10 @@ export function RemakePhotoField({
           }
         }
       />
-      {!keepsPins.value && (
+      {keepsPins.value === null && (
+        <KeepPinsDialog pinCount={pinCount} onAnswer={keepsPins.onChange} />
+      )}
+      {keepsPins.value === false && (
         <InlineNotice
           icon='map-marker-off-outline'
           message={t('remakeForm.pins.removalNotice')}
