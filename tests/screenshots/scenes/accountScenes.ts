@@ -78,6 +78,8 @@ export const accountScenes = defineScenes({
       await driver.openTab('Me', 'Settings', 'Sign out');
     },
     async 'backup-restoring'(driver) {
+      // An earlier scene's failure would otherwise keep sync waiting for its retry.
+      await driver.page.evaluate(() => window.originalKitchen.sync.synchronize());
       await driver.holdRequests('/media');
       await editOnOtherPhone(driver, kitchen => addRemake(kitchen, { cookedOn: '2020-01-01' }));
       await openBackup(driver);
