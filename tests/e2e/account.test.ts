@@ -3,7 +3,7 @@ import { blockSnapshotAuthor } from '@services/plaza/snapshotActions';
 
 import { addDish, getButton } from '../support/e2e/logSteps';
 import { openPhone } from '../support/e2e/openPhone';
-import { addRemake } from '../support/logRecords';
+import { addRemakeWithPhoto } from '../support/logRecords';
 import { publishAsOtherCooks } from '../support/plazaFixtures';
 import { seedServerKitchen } from '../support/seedServerKitchen';
 import { openSyncPhone } from '../support/syncPhone';
@@ -54,8 +54,8 @@ describe('the week board', () => {
     const { page, server, signIn } = await openPhone();
     const { kitchen, email, synchronize } = await openSyncPhone(server);
     const cookedOn = toCalendarDate(new Date());
-    const { dishId } = await addRemake(kitchen, { cookedOn });
-    await addRemake(kitchen, { dishId, cookedOn });
+    const { dishId } = await addRemakeWithPhoto(kitchen, { cookedOn });
+    await addRemakeWithPhoto(kitchen, { dishId, cookedOn });
     await synchronize();
     await signIn(email);
     await page.getByRole('tab', { name: 'Me', exact: true }).click();

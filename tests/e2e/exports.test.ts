@@ -4,12 +4,8 @@ import { createTestPhone } from '../support/createTestPhone';
 import { getButton } from '../support/e2e/logSteps';
 import { openPhone } from '../support/e2e/openPhone';
 import { openTwinFrame } from '../support/e2e/openTwinFrame';
-import {
-  addDishWithRemakes,
-  completeSpends,
-  fetchLedgerDeltas,
-  spendWithoutRecord,
-} from '../support/exportFixtures';
+import { completeSpends, fetchLedgerDeltas, spendWithoutRecord } from '../support/exportFixtures';
+import { addDishWithRemakes } from '../support/logRecords';
 import { readPdfPageTexts } from '../support/readPdf';
 
 function pressButton(page, name: string | RegExp) {

@@ -10,7 +10,7 @@ import {
 import { getButton, getPane } from '../support/e2e/logSteps';
 import { openPhone, readUri } from '../support/e2e/openPhone';
 import { openTwinFrame } from '../support/e2e/openTwinFrame';
-import { createPin } from '../support/exportFixtures';
+import { buildPin } from '../support/logFixtures';
 import { decodeImage } from '../support/images';
 import { waitUntil } from '../support/waitUntil';
 
@@ -55,7 +55,7 @@ it('shows the same regions in the composite’s panes as on screen', async () =>
 
 it('keeps a pin on the same point of the food in the saved photo as on screen', async () => {
   const phone = await openPhone();
-  const pin = createPin({ x: 0.42, y: 0.47 });
+  const pin = buildPin({ x: 0.42, y: 0.47 });
   await openTwinFrame(phone, 'Rye', await createTransformedRemakes([pin]));
   const screenPane = await capturePane(phone, 'Remake');
 

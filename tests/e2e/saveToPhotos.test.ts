@@ -7,10 +7,10 @@ import { loadAccount } from '@services/accountService';
 import { getButton } from '../support/e2e/logSteps';
 import { openPhone } from '../support/e2e/openPhone';
 import { openTwinFrame } from '../support/e2e/openTwinFrame';
-import { createPin } from '../support/exportFixtures';
+import { buildPin } from '../support/logFixtures';
 import { waitUntil } from '../support/waitUntil';
 
-const REMAKES = [{ pins: [createPin()] }];
+const REMAKES = [{ pins: [buildPin()] }];
 
 it('saves the pinned photo and leaves a balance of 5 unchanged', async () => {
   const phone = await openPhone();

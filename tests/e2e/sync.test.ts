@@ -11,7 +11,7 @@ import {
   tapPinCanvas,
 } from '../support/e2e/logSteps';
 import { openPhone, type Phone } from '../support/e2e/openPhone';
-import { addRemake, editRemake, getRemake } from '../support/logRecords';
+import { addRemakeWithPhoto, editRemake, getRemake } from '../support/logRecords';
 import { getSamplePhotoPath } from '../support/repositoryPaths';
 import { openSyncPhone } from '../support/syncPhone';
 import { waitUntil } from '../support/waitUntil';
@@ -64,7 +64,7 @@ function hashMediaFiles({ page }: Phone) {
 async function openPhonesWithRemake() {
   const phone = await openPhone();
   const other = await openSyncPhone(phone.server);
-  const remake = await addRemake(other.kitchen, { methodNote: 'Bake for 8 minutes' });
+  const remake = await addRemakeWithPhoto(other.kitchen, { methodNote: 'Bake for 8 minutes' });
   await other.synchronize();
   await phone.signIn(other.email);
   await waitForBackupStatus(phone.page, 'Up to date');
@@ -173,7 +173,7 @@ it('shows the progress of a restore on the Backup screen', async () => {
   const phone = await openPhone();
   const { page } = phone;
   const other = await openSyncPhone(phone.server);
-  await addRemake(other.kitchen);
+  await addRemakeWithPhoto(other.kitchen);
   await other.synchronize();
   let allowDownloads = () => {};
   const downloadsAllowed = new Promise<void>(resolve => (allowDownloads = resolve));

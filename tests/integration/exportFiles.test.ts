@@ -6,7 +6,8 @@ import { requireExportSource } from '@services/exports/exportSource';
 import { renderExport } from '@services/exports/renderExport';
 
 import { createTestPhone } from '../support/createTestPhone';
-import { addDishWithRemakes, createPin } from '../support/exportFixtures';
+import { buildPin } from '../support/logFixtures';
+import { addDishWithRemakes } from '../support/logRecords';
 import { decodeImage } from '../support/images';
 import { readPdfPageTexts } from '../support/readPdf';
 
@@ -52,7 +53,7 @@ describe('Remake Sheet', () => {
         methodNote: '48 h cold ferment',
         vsLastNote: 'Spots at last.',
         ratings: { color: 'more' },
-        pins: [createPin({ label: 'Blistered', note: 'Under the broiler' })],
+        pins: [buildPin({ label: 'Blistered', note: 'Under the broiler' })],
       },
     ]);
 
@@ -99,7 +100,7 @@ describe('Remake Sheet', () => {
     const pdf = await printRemakeSheet('Pancakes', [
       {
         crop: { x: 0, y: 0, w: 0.5, h: 0.5 },
-        pins: [createPin({ label: 'Fluffy', x: 0.9, y: 0.9 })],
+        pins: [buildPin({ label: 'Fluffy', x: 0.9, y: 0.9 })],
       },
     ]);
 
@@ -129,7 +130,7 @@ describe('Remake Sheet', () => {
       vsLastNote: createWords('remark', 1000),
     };
     const pins = [...'abcdefghijkl'].map(letter =>
-      createPin({ label: letter.repeat(20), note: createWords(`pin${letter}`, 140) })
+      buildPin({ label: letter.repeat(20), note: createWords(`pin${letter}`, 140) })
     );
     const texts = [...Object.values(notes), ...pins.flatMap(pin => [pin.label, pin.note])];
 

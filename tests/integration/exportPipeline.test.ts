@@ -14,12 +14,12 @@ import { deleteDish } from '@services/log/dishService';
 
 import { createTestPhone } from '../support/createTestPhone';
 import {
-  addDishWithRemakes,
   dropNextRequest,
   fetchLedgerDeltas,
   runExport,
   spendWithoutRecord,
 } from '../support/exportFixtures';
+import { addDishWithRemakes } from '../support/logRecords';
 import { decodeImage } from '../support/images';
 import { startTestServer } from '../support/startTestServer';
 

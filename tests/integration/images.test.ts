@@ -23,7 +23,8 @@ import {
   readPhotoPointUnderDot,
 } from '../support/coordinatePhoto';
 import { createTestPhone } from '../support/createTestPhone';
-import { addDishWithRemakes, createPin } from '../support/exportFixtures';
+import { buildPin } from '../support/logFixtures';
+import { addDishWithRemakes } from '../support/logRecords';
 import { createJpeg, createQuadrantImage, decodeImage } from '../support/images';
 import { createObservedGraphics } from '../support/observeGraphics';
 
@@ -80,7 +81,7 @@ describe('composite', () => {
   });
 
   it('draws a pin on its point of the photo under a crop and a rotation', async () => {
-    const pin = createPin({ x: 0.42, y: 0.47 });
+    const pin = buildPin({ x: 0.42, y: 0.47 });
     const { renderComposite } = await setUpComparison(await createTransformedRemakes([pin]));
 
     const pane = await decodeCompositePane(await renderComposite(), 'remake');
@@ -92,8 +93,8 @@ describe('composite', () => {
   it('holds the name, the remake’s labels and the captions, and no note', async () => {
     const { texts, renderComposite } = await setUpComparison(
       [
-        { cookedOn: '2026-12-19', pins: [createPin({ label: 'Pale' })] },
-        { methodNote: 'Private', pins: [createPin({ label: 'Crisp', note: 'Private' })] },
+        { cookedOn: '2026-12-19', pins: [buildPin({ label: 'Pale' })] },
+        { methodNote: 'Private', pins: [buildPin({ label: 'Crisp', note: 'Private' })] },
       ],
       'Σπανακόπιτα 麻婆豆腐 🍕'
     );
@@ -112,7 +113,7 @@ describe('composite', () => {
   });
 
   it('leaves out a pin that is outside the crop', async () => {
-    const pins = [createPin({ label: 'Burnt', x: 0.02, y: 0.98 })];
+    const pins = [buildPin({ label: 'Burnt', x: 0.02, y: 0.98 })];
     const { texts, renderComposite } = await setUpComparison(await createTransformedRemakes(pins));
 
     await renderComposite();
@@ -122,7 +123,7 @@ describe('composite', () => {
 
   it('numbers 12 crowded pins with the widest labels', async () => {
     const label = '한'.repeat(20);
-    const pins = Array.from({ length: 12 }, (_, index) => createPin({ label, y: index / 12 }));
+    const pins = Array.from({ length: 12 }, (_, index) => buildPin({ label, y: index / 12 }));
     const { texts, renderComposite } = await setUpComparison([{}, { pins }]);
 
     await renderComposite();
@@ -185,7 +186,7 @@ describe('composite', () => {
 
 describe('pinned photo', () => {
   it('draws a pin on its point of the photo under a crop and a rotation', async () => {
-    const pin = createPin({ x: 0.42, y: 0.47 });
+    const pin = buildPin({ x: 0.42, y: 0.47 });
     const { savePhoto } = await setUpComparison(await createTransformedRemakes([pin]));
 
     const image = await decodeImage(await savePhoto());
@@ -240,7 +241,7 @@ describe('pinned photo', () => {
 
 describe('plain pane', () => {
   it('shows the given crop without pins', async () => {
-    const remakes = await createTransformedRemakes([createPin()]);
+    const remakes = await createTransformedRemakes([buildPin()]);
     const { kitchen, comparison } = await setUpComparison(remakes);
     const crop = { x: 0.3, y: 0.3, w: 0.4, h: 0.4 };
 

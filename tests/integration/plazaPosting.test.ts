@@ -11,7 +11,7 @@ import { deleteSnapshot } from '@services/plaza/snapshotActions';
 import { loadSnapshotPage } from '@services/plaza/snapshotListService';
 
 import { createTestPhone, launchTestPhone } from '../support/createTestPhone';
-import { addDishWithRemakes } from '../support/exportFixtures';
+import { addDishWithRemakes } from '../support/logRecords';
 import { createPost } from '../support/plazaFixtures';
 import { startTestServer } from '../support/startTestServer';
 

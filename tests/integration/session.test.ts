@@ -8,7 +8,7 @@ import {
 } from '@services/session/credentialRequests';
 
 import { createTestPhone, launchTestPhone } from '../support/createTestPhone';
-import { addRemake } from '../support/logRecords';
+import { addRemakeWithPhoto } from '../support/logRecords';
 import { startTestServer } from '../support/startTestServer';
 import { waitUntil } from '../support/waitUntil';
 
@@ -72,7 +72,7 @@ describe('signing in', () => {
 
   it('opens the kitchen offline at the next launch', async () => {
     const phone = await createTestPhone({ server });
-    const remake = await addRemake(phone.kitchen);
+    const remake = await addRemakeWithPhoto(phone.kitchen);
 
     const restarted = await phone.restart({ switches: { isOffline: true } });
 
@@ -104,7 +104,7 @@ describe('signing out', () => {
   it('keeps unsynced work for the next sign-in', async () => {
     const phone = await createTestPhone({ server });
     phone.device.setSwitches({ isOffline: true });
-    const remake = await addRemake(phone.kitchen);
+    const remake = await addRemakeWithPhoto(phone.kitchen);
 
     await phone.services.session.signOut();
     phone.device.setSwitches({ isOffline: false });
@@ -117,7 +117,7 @@ describe('signing out', () => {
 describe('a 401', () => {
   it('ends the session and keeps the kitchen’s data', async () => {
     const phone = await createTestPhone({ server });
-    await addRemake(phone.kitchen);
+    await addRemakeWithPhoto(phone.kitchen);
     await revokeCredentials(phone.adapters, phone.kitchen);
 
     await waitForRefusal(phone);
@@ -143,7 +143,7 @@ describe('a 401', () => {
 describe('deleting the account', () => {
   it('clears the phone', async () => {
     const phone = await createTestPhone({ server });
-    await addRemake(phone.kitchen);
+    await addRemakeWithPhoto(phone.kitchen);
 
     await phone.services.session.deleteAccount();
 
@@ -154,7 +154,7 @@ describe('deleting the account', () => {
   it('clears another phone at its next request', async () => {
     const phone = await createTestPhone({ server });
     const otherPhone = await createTestPhone({ server, email: phone.email });
-    await addRemake(otherPhone.kitchen);
+    await addRemakeWithPhoto(otherPhone.kitchen);
 
     await phone.services.session.deleteAccount();
     await waitForRefusal(otherPhone);
@@ -164,7 +164,7 @@ describe('deleting the account', () => {
 
   it('leaves another cook’s kitchen on the same phone', async () => {
     const phone = await createTestPhone({ server });
-    await addRemake(phone.kitchen);
+    await addRemakeWithPhoto(phone.kitchen);
     await phone.services.session.signInWithToken(
       await server.createSignInToken(`other-${phone.email}`)
     );
@@ -176,7 +176,7 @@ describe('deleting the account', () => {
 
   it('changes nothing when the server fails', async () => {
     const phone = await createTestPhone({ server });
-    const remake = await addRemake(phone.kitchen);
+    const remake = await addRemakeWithPhoto(phone.kitchen);
     await server.setFault('serverError', '/account');
 
     await expect(phone.services.session.deleteAccount()).rejects.toMatchObject({ status: 500 });

@@ -3,13 +3,14 @@ import { deleteRemake } from '@services/log/remakeService';
 import { loadWeek } from '@services/log/weekService';
 
 import { createTestPhone } from '../support/createTestPhone';
-import { addDish, addRemake } from '../support/logRecords';
+import { addDish } from '../support/logFixtures';
+import { addRemakeWithPhoto } from '../support/logRecords';
 
 const MONDAY = '2026-12-28';
 
 async function addNamedRemake(kitchen, dishName, cookedOn) {
   const dish = await addDish(kitchen, dishName);
-  await addRemake(kitchen, { dishId: dish.id, cookedOn });
+  await addRemakeWithPhoto(kitchen, { dishId: dish.id, cookedOn });
 }
 
 async function loadDishNamesByDay(kitchen) {
@@ -47,7 +48,7 @@ describe('loadWeek', () => {
 
   it('leaves out a deleted remake', async () => {
     const { kitchen } = await createTestPhone();
-    const remake = await addRemake(kitchen, { cookedOn: MONDAY });
+    const remake = await addRemakeWithPhoto(kitchen, { cookedOn: MONDAY });
 
     await deleteRemake(kitchen, remake.id);
 
@@ -56,7 +57,7 @@ describe('loadWeek', () => {
 
   it('leaves out the remakes of a deleted dish', async () => {
     const { kitchen } = await createTestPhone();
-    const remake = await addRemake(kitchen, { cookedOn: MONDAY });
+    const remake = await addRemakeWithPhoto(kitchen, { cookedOn: MONDAY });
 
     await deleteDish(kitchen, remake.dishId);
 

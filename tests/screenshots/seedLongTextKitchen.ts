@@ -10,7 +10,8 @@ import { importPhoto } from '@services/media/importMedia';
 import { publishPost } from '@services/plaza/postingService';
 
 import { createTemporaryUri } from '../support/images';
-import { addDish, addPin, addRemake } from '../support/logRecords';
+import { addDish } from '../support/logFixtures';
+import { addPin, addRemakeWithPhoto } from '../support/logRecords';
 import { getSamplePhotoPath } from '../support/repositoryPaths';
 import type { TestServer } from '../support/startTestServer';
 import { openSyncPhone } from '../support/syncPhone';
@@ -30,7 +31,7 @@ async function addLongRemake(
   referenceRemakeId: string | null
 ) {
   const photoBytes = await readFile(getSamplePhotoPath(`margherita-${attemptNumber}`));
-  const remake = await addRemake(kitchen, {
+  const remake = await addRemakeWithPhoto(kitchen, {
     dishId,
     referenceRemakeId,
     cookedOn: toCalendarDate(new Date()),

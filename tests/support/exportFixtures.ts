@@ -3,42 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { fetchLedgerPage } from '@services/coins/ledgerService';
 import { requestCompletion } from '@services/exports/exportPayments';
 import { finishExport, storeExport } from '@services/exports/exportPipeline';
-import { createDish } from '@services/log/dishService';
-import { createRemake, updateRemake } from '@services/log/remakeService';
-import { importPhoto } from '@services/media/importMedia';
-
-import { createJpeg, createTemporaryUri } from './images';
-
-export function createPin(values = {}) {
-  const createdAt = '2027-01-09T19:00:00.000Z';
-  const defaults = { label: 'Crisp', x: 0.5, y: 0.5, note: null, voiceFileName: null };
-  return { id: randomUUID(), createdAt, ...defaults, ...values };
-}
-
-/** Adds a dish with a remake for each item of `remakes`. Each compares with the one before it. */
-export async function addDishWithRemakes(kitchen, name: string, remakes = [{}, {}]) {
-  const dish = await createDish(kitchen, { name, coverPhoto: null });
-  const remakeIds = [];
-  for (const { jpeg, ratings, ...values } of remakes) {
-    const referenceRemakeId = remakeIds.at(-1) ?? null;
-    const { id } = await createRemake(kitchen, {
-      dishId: dish.id,
-      referenceRemakeId,
-      cookedOn: '2027-01-09',
-      photo: await importPhoto(kitchen, createTemporaryUri(jpeg ?? (await createJpeg()))),
-      pantryNote: '',
-      methodNote: '',
-      vsLastNote: '',
-    });
-    const unrated = { blistering: null, gloss: null, color: null, height: null };
-    const qualityRatings = ratings
-      ? { ...unrated, ...ratings, comparedRemakeId: referenceRemakeId }
-      : null;
-    await updateRemake(kitchen, id, () => ({ qualityRatings, ...values }));
-    remakeIds.push(id);
-  }
-  return { dishId: dish.id, remakeIds, remakeId: remakeIds.at(-1) };
-}
 
 export async function runExport(kitchen, request) {
   return finishExport(kitchen, (await storeExport(kitchen, request)).id);

@@ -6,7 +6,7 @@ import type { Pin } from '@domain/entities';
 import type { KitchenContext } from '@services/Kitchen';
 import { getMediaPath } from '@services/kitchenPaths';
 import { loadAttempt } from '@services/log/comparisonService';
-import { createDish, loadDish } from '@services/log/dishService';
+import { loadDish } from '@services/log/dishService';
 import {
   confirmRemakeDeletion,
   createRemake,
@@ -18,6 +18,7 @@ import {
 import { importPhoto, importVoiceNote } from '@services/media/importMedia';
 
 import { createJpeg, createTemporaryUri } from './images';
+import { addDish, buildPin } from './logFixtures';
 
 /** Imports a small photo whose bytes differ from those of every other. */
 export async function importTestPhoto(kitchen: KitchenContext) {
@@ -34,12 +35,11 @@ export function importTestVoiceNote(kitchen: KitchenContext) {
   return importVoiceNote(kitchen, createTemporaryUri(bytes));
 }
 
-export function addDish(kitchen: KitchenContext, name = 'Margherita') {
-  return createDish(kitchen, { name, coverPhoto: null });
-}
-
 /** Without a `dishId`, also adds a dish. */
-export async function addRemake(kitchen: KitchenContext, input: Partial<RemakeInput> = {}) {
+export async function addRemakeWithPhoto(
+  kitchen: KitchenContext,
+  input: Partial<RemakeInput> = {}
+) {
   return createRemake(kitchen, {
     cookedOn: '2027-01-09',
     pantryNote: '',
@@ -52,21 +52,30 @@ export async function addRemake(kitchen: KitchenContext, input: Partial<RemakeIn
   });
 }
 
+/** Adds a dish with a remake for each item of `remakes`. Each compares with the one before it. */
+export async function addDishWithRemakes(kitchen, name: string, remakes = [{}, {}]) {
+  const { id: dishId } = await addDish(kitchen, name);
+  const remakeIds = [];
+  for (const { jpeg, ratings, ...values } of remakes) {
+    const referenceRemakeId = remakeIds.at(-1) ?? null;
+    const photo = await importPhoto(kitchen, createTemporaryUri(jpeg ?? (await createJpeg())));
+    const { id } = await addRemakeWithPhoto(kitchen, { dishId, referenceRemakeId, photo });
+    const unrated = { blistering: null, gloss: null, color: null, height: null };
+    const qualityRatings = ratings
+      ? { ...unrated, ...ratings, comparedRemakeId: referenceRemakeId }
+      : null;
+    await editRemake(kitchen, id, { qualityRatings, ...values });
+    remakeIds.push(id);
+  }
+  return { dishId, remakeIds, remakeId: remakeIds.at(-1) };
+}
+
 export function editRemake(kitchen: KitchenContext, remakeId: string, changes: RemakeChanges) {
   return updateRemake(kitchen, remakeId, () => changes);
 }
 
 export async function addPin(kitchen: KitchenContext, remakeId: string, fields: Partial<Pin> = {}) {
-  const pin = {
-    id: kitchen.adapters.createId(),
-    label: 'Crisp',
-    x: 0.25,
-    y: 0.5,
-    note: null,
-    voiceFileName: null,
-    createdAt: kitchen.adapters.getCurrentTime().toISOString(),
-    ...fields,
-  };
+  const pin = buildPin({ x: 0.25, ...fields });
   await updateRemake(kitchen, remakeId, ({ pins }) => ({ pins: [...pins, pin] }));
   return pin;
 }

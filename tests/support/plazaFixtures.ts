@@ -2,7 +2,7 @@ import { loadComparison } from '@services/log/comparisonService';
 import { publishPost } from '@services/plaza/postingService';
 
 import { createTestPhone } from './createTestPhone';
-import { addDishWithRemakes } from './exportFixtures';
+import { addDishWithRemakes } from './logRecords';
 import { createJpeg } from './images';
 
 /** A post of a new dish. A generated square stands in for the composite, which is slower to draw. */

@@ -9,7 +9,7 @@ import { requestCredentials } from '@services/session/credentialRequests';
 import { registerCleanup } from './cleanups';
 import { createTestAdapters } from './createTestAdapters';
 import { createUniqueEmail } from './emails';
-import { addRemake, listDishes, listRemakes } from './logRecords';
+import { addRemakeWithPhoto, listDishes, listRemakes } from './logRecords';
 import type { TestServer } from './startTestServer';
 
 /** `route` is the method and path, such as `PUT /remakes/<id>`. `send` performs the request. */
@@ -87,7 +87,7 @@ export async function synchronizeInTurn(...phones: SyncPhone[]) {
 export async function openSyncedPhones(server: TestServer) {
   const first = await openSyncPhone(server);
   const second = await openSyncPhone(server, first.email);
-  const remake = await addRemake(first.kitchen, { methodNote: 'Bake for 8 minutes' });
+  const remake = await addRemakeWithPhoto(first.kitchen, { methodNote: 'Bake for 8 minutes' });
   await synchronizeInTurn(first, second);
   return { first, second, remake };
 }

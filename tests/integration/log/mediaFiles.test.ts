@@ -7,7 +7,7 @@ import { createTestPhone, type TestPhone } from '../../support/createTestPhone';
 import { readUriBytes } from '../../support/images';
 import {
   addPin,
-  addRemake,
+  addRemakeWithPhoto,
   editRemake,
   getRemake,
   hasMediaFile,
@@ -33,7 +33,7 @@ async function saveDraftWithPhoto(kitchen: Kitchen) {
 
 it('keeps the files that remakes, pins and covers name', async () => {
   const phone = await createTestPhone();
-  const remake = await addRemake(phone.kitchen);
+  const remake = await addRemakeWithPhoto(phone.kitchen);
   await addPin(phone.kitchen, remake.id, {
     voiceFileName: await importTestVoiceNote(phone.kitchen),
   });
@@ -61,7 +61,7 @@ it('keeps a photo that is imported while the clean-up runs', async () => {
 
 it('removes a photo that was replaced in a later run', async () => {
   const phone = await createTestPhone();
-  const remake = await addRemake(phone.kitchen);
+  const remake = await addRemakeWithPhoto(phone.kitchen);
   const laterPhone = await phone.restart();
   const photo = await importTestPhoto(laterPhone.kitchen);
   await editRemake(laterPhone.kitchen, remake.id, { photo });
@@ -74,7 +74,7 @@ it('removes a photo that was replaced in a later run', async () => {
 
 it('removes the voice note of a pin that was deleted in a later run', async () => {
   const phone = await createTestPhone();
-  const remake = await addRemake(phone.kitchen);
+  const remake = await addRemakeWithPhoto(phone.kitchen);
   const voiceFileName = await importTestVoiceNote(phone.kitchen);
   await addPin(phone.kitchen, remake.id, { voiceFileName });
   const laterPhone = await phone.restart();
@@ -85,7 +85,7 @@ it('removes the voice note of a pin that was deleted in a later run', async () =
 
 it('keeps a former cover that a remake also names', async () => {
   const phone = await createTestPhone();
-  const { dishId, photo } = await addRemake(phone.kitchen);
+  const { dishId, photo } = await addRemakeWithPhoto(phone.kitchen);
   await updateDish(phone.kitchen, dishId, { coverPhoto: photo });
   await updateDish(phone.kitchen, dishId, { coverPhoto: null });
   const { kitchen } = await restartAndCleanUp(phone);
@@ -110,7 +110,7 @@ it('removes the photo of a draft that was discarded in a later run', async () =>
 
 it('loads every photo and voice note after the documents directory has moved', async () => {
   const phone = await createTestPhone();
-  const { id } = await addRemake(phone.kitchen);
+  const { id } = await addRemakeWithPhoto(phone.kitchen);
   await addPin(phone.kitchen, id, { voiceFileName: await importTestVoiceNote(phone.kitchen) });
   async function listUris(kitchen: Kitchen) {
     const { photo, pins } = await getRemake(kitchen, id);
@@ -129,7 +129,7 @@ it('loads every photo and voice note after the documents directory has moved', a
 
 it('opens the log when the clean-up cannot write to the database', async () => {
   const phone = await createTestPhone();
-  const { id } = await addRemake(phone.kitchen);
+  const { id } = await addRemakeWithPhoto(phone.kitchen);
   const { sqlEngine } = phone.adapters;
   async function openReadOnly(databaseName: string) {
     const connection = await sqlEngine.open(databaseName);

@@ -7,10 +7,10 @@ import { deleteDish, loadDish, setDishReference } from '@services/log/dishServic
 import { deleteRemake, undoRemakeDeletion } from '@services/log/remakeService';
 
 import { createTestPhone } from '../../support/createTestPhone';
+import { addDish } from '../../support/logFixtures';
 import {
-  addDish,
   addPin,
-  addRemake,
+  addRemakeWithPhoto,
   editRemake,
   getRemake,
   listRemakes,
@@ -24,7 +24,7 @@ async function createDishWithRemakes() {
   const remakeIds: string[] = [];
   for (const cookedOn of ['2026-11-28', '2026-12-06', '2027-01-07']) {
     const referenceRemakeId = remakeIds.at(-1) ?? null;
-    remakeIds.push((await addRemake(kitchen, { dishId, cookedOn, referenceRemakeId })).id);
+    remakeIds.push((await addRemakeWithPhoto(kitchen, { dishId, cookedOn, referenceRemakeId })).id);
   }
   const [firstId, secondId, thirdId] = remakeIds;
   return { phone, kitchen, dishId, firstId, secondId, thirdId };
@@ -39,7 +39,7 @@ function readDishRow(kitchen: Kitchen, dishId: string) {
 describe('attempt numbers', () => {
   it('follow the cooking date, not the order of entry', async () => {
     const { kitchen, dishId, firstId } = await createDishWithRemakes();
-    const backdated = await addRemake(kitchen, { dishId, cookedOn: '2026-10-01' });
+    const backdated = await addRemakeWithPhoto(kitchen, { dishId, cookedOn: '2026-10-01' });
     expect((await getRemake(kitchen, backdated.id)).attemptNumber).toBe(1);
     expect((await getRemake(kitchen, firstId)).attemptNumber).toBe(2);
   });
@@ -47,15 +47,15 @@ describe('attempt numbers', () => {
   it('follow the time of entry within one day', async () => {
     const { phone, kitchen, dishId } = await createDishWithRemakes();
     phone.device.currentTime = new Date('2027-01-09T20:00:00Z');
-    const dinner = await addRemake(kitchen, { dishId, cookedOn: '2027-01-09' });
+    const dinner = await addRemakeWithPhoto(kitchen, { dishId, cookedOn: '2027-01-09' });
     phone.device.currentTime = new Date('2027-01-09T12:00:00Z');
-    await addRemake(kitchen, { dishId, cookedOn: '2027-01-09' });
+    await addRemakeWithPhoto(kitchen, { dishId, cookedOn: '2027-01-09' });
     expect((await getRemake(kitchen, dinner.id)).attemptNumber).toBe(5);
   });
 
   it('count each dish separately', async () => {
     const { kitchen } = await createDishWithRemakes();
-    const other = await addRemake(kitchen);
+    const other = await addRemakeWithPhoto(kitchen);
     expect((await getRemake(kitchen, other.id)).attemptNumber).toBe(1);
   });
 
@@ -115,7 +115,7 @@ describe('references', () => {
 
   it('refuses a reference to another dish’s remake', async () => {
     const { kitchen, firstId } = await createDishWithRemakes();
-    const creation = addRemake(kitchen, { referenceRemakeId: firstId });
+    const creation = addRemakeWithPhoto(kitchen, { referenceRemakeId: firstId });
     await expect(creation).rejects.toMatchObject({ code: 'invalid_reference' });
   });
 });

@@ -3,7 +3,7 @@ import { requestSignInMail } from '@services/session/credentialRequests';
 
 import { createTestPhone, launchTestPhone, type TestPhone } from '../../support/createTestPhone';
 import { createUniqueEmail } from '../../support/emails';
-import { addRemake, listRemakes } from '../../support/logRecords';
+import { addRemakeWithPhoto, listRemakes } from '../../support/logRecords';
 import { startTestServer, type TestServer } from '../../support/startTestServer';
 import { openSyncPhone } from '../../support/syncPhone';
 import { waitUntil } from '../../support/waitUntil';
@@ -32,7 +32,7 @@ describe('unsynced remakes after a 401', () => {
     const phone = await createTestPhone({ server });
     await phone.kitchen.sync.synchronize();
     phone.device.setSwitches({ isOffline: true });
-    const remake = await addRemake(phone.kitchen);
+    const remake = await addRemakeWithPhoto(phone.kitchen);
     await server.setFault('unauthorized');
     phone.device.setSwitches({ isOffline: false });
     await waitUntil(() => getSession(phone).status === 'signedOut');
@@ -60,7 +60,7 @@ describe('unsynced remakes after a 401', () => {
 it('signs out during a hanging upload, and keeps the remake for the next sign-in', async () => {
   const phone = await createTestPhone({ server });
   await server.setFault('timeout', '/media');
-  const remake = await addRemake(phone.kitchen);
+  const remake = await addRemakeWithPhoto(phone.kitchen);
   await waitUntil(async () => (await listRemakes(phone.kitchen))[0].syncState === 'syncing');
   await phone.services.session.signOut();
   await server.setFault('none');
@@ -70,7 +70,7 @@ it('signs out during a hanging upload, and keeps the remake for the next sign-in
 
 it('clears a phone when the account is deleted on another', async () => {
   const phone = await createTestPhone({ server });
-  await addRemake(phone.kitchen);
+  await addRemakeWithPhoto(phone.kitchen);
   await phone.kitchen.sync.synchronize();
   const other = await openSyncPhone(server, phone.email);
   await unwrapResponse(other.kitchen.api.DELETE('/account'));

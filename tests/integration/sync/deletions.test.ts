@@ -3,7 +3,7 @@ import { deleteRemake, undoRemakeDeletion } from '@services/log/remakeService';
 import { dismissNotices, loadNotices } from '@services/sync/noticeService';
 
 import {
-  addRemake,
+  addRemakeWithPhoto,
   deleteRemakePermanently,
   editRemake,
   getRemake,
@@ -60,7 +60,7 @@ it('brings back the other phone’s edit with a deletion that is undone', async 
 
 it('deletes on the server a remake whose upload got no reply', async () => {
   const { first, second, remake } = await openSyncedPhones(server);
-  const { id } = await addRemake(first.kitchen, { dishId: remake.dishId });
+  const { id } = await addRemakeWithPhoto(first.kitchen, { dishId: remake.dishId });
   first.interceptOnce('PUT /remakes', loseReply);
   await first.synchronize();
   await deleteRemakePermanently(first.kitchen, id);
@@ -83,7 +83,7 @@ describe('a dish deleted while another phone adds a remake', () => {
     const phones = await openSyncedPhones(server);
     const { dishId, id: referenceRemakeId } = phones.remake;
     await deleteDish(phones.first.kitchen, dishId);
-    const added = await addRemake(phones.second.kitchen, { dishId, referenceRemakeId });
+    const added = await addRemakeWithPhoto(phones.second.kitchen, { dishId, referenceRemakeId });
     return { ...phones, dishId, added };
   }
 

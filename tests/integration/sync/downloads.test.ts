@@ -2,7 +2,7 @@ import { getMediaPath } from '@services/kitchenPaths';
 
 import {
   addPin,
-  addRemake,
+  addRemakeWithPhoto,
   deleteRemakePermanently,
   hasMediaFile,
   importTestVoiceNote,
@@ -28,7 +28,7 @@ beforeAll(async () => {
   server = await startTestServer();
   const phone = await openSyncPhone(server);
   for (let index = 0; index < REMAKE_COUNT; index++) {
-    const { id } = await addRemake(phone.kitchen);
+    const { id } = await addRemakeWithPhoto(phone.kitchen);
     if (index === 0) {
       await addPin(phone.kitchen, id, { voiceFileName: await importTestVoiceNote(phone.kitchen) });
     }

@@ -4,7 +4,8 @@ import { unwrapResponse } from '@api/ApiClient';
 import type { Change } from '@services/changeEmitter';
 
 import { createTestPhone } from '../../support/createTestPhone';
-import { addDish, listDishes } from '../../support/logRecords';
+import { addDish } from '../../support/logFixtures';
+import { listDishes } from '../../support/logRecords';
 import { startTestServer, type TestServer } from '../../support/startTestServer';
 import { dropRequest, openSyncPhone, type SyncPhone } from '../../support/syncPhone';
 import { waitUntil } from '../../support/waitUntil';

@@ -6,7 +6,7 @@ import { deleteDish } from '@services/log/dishService';
 import { loadConflictingRecords } from '@services/sync/conflictService';
 
 import { DEV_SERVER_PATH } from '../../../dev/spawnDevServer';
-import { addRemake, editRemake, getRemake, listRemakes } from '../../support/logRecords';
+import { addRemakeWithPhoto, editRemake, getRemake, listRemakes } from '../../support/logRecords';
 import { startTestServer } from '../../support/startTestServer';
 import {
   dropRequest,
@@ -45,7 +45,7 @@ async function backUpKitchen() {
 it('uploads again the dishes, remakes, edits and photos that a restored server lacks', async () => {
   const { first, remake, restoreBackup, readServerLog } = await backUpKitchen();
   await editRemake(first.kitchen, remake.id, { methodNote: 'After the backup' });
-  await addRemake(first.kitchen);
+  await addRemakeWithPhoto(first.kitchen);
   await first.synchronize();
   const expectedLog = await readLog(first.kitchen);
 
@@ -91,7 +91,7 @@ it('continues after a restart in the middle of the new epoch’s first pull', as
 
 it('asks nothing when two phones hold the same lost remake', async () => {
   const { first, second, restoreBackup } = await backUpKitchen();
-  await addRemake(first.kitchen);
+  await addRemakeWithPhoto(first.kitchen);
   await synchronizeInTurn(first, second);
   await restoreBackup();
   await synchronizeInTurn(first, second, first);

@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { remoteFiles } from '@database/schema/sync';
 import { createDish } from '@services/log/dishService';
 
+import { addDish } from '../../support/logFixtures';
 import {
-  addDish,
   addPin,
-  addRemake,
+  addRemakeWithPhoto,
   editRemake,
   getRemake,
   importTestPhoto,
@@ -35,7 +35,10 @@ it('gives a second phone every field, photo and voice note', async () => {
   const { first, second, remake } = await openSyncedPhones(server);
   const { kitchen } = first;
   await createDish(kitchen, { name: '麻婆豆腐', coverPhoto: await importTestPhoto(kitchen) });
-  const { id } = await addRemake(kitchen, { dishId: remake.dishId, referenceRemakeId: remake.id });
+  const { id } = await addRemakeWithPhoto(kitchen, {
+    dishId: remake.dishId,
+    referenceRemakeId: remake.id,
+  });
   await addPin(kitchen, id, { note: 'rim', voiceFileName: await importTestVoiceNote(kitchen) });
   await editRemake(kitchen, id, {
     crop: { x: 0.1, y: 1 / 3, w: 0.5, h: 0.5 },
@@ -58,7 +61,7 @@ it('gives a second phone every field, photo and voice note', async () => {
 
 it('uploads a dish, then a remake’s media, then the remake', async () => {
   const phone = await openSyncPhone(server);
-  const remake = await addRemake(phone.kitchen);
+  const remake = await addRemakeWithPhoto(phone.kitchen);
   await phone.synchronize();
   expect(phone.routes).toEqual([
     'GET /sync',
@@ -79,7 +82,7 @@ it('sends only the edited remake, without its media', async () => {
 
 it('moves a remake through the states local, syncing and synced', async () => {
   const phone = await openSyncPhone(server);
-  const { id } = await addRemake(phone.kitchen);
+  const { id } = await addRemakeWithPhoto(phone.kitchen);
   const states: string[] = [];
   const recordState = async () => void states.push((await getRemake(phone.kitchen, id)).syncState);
   phone.intercept('PUT /remakes', (_route, send) => recordState().then(send));
@@ -112,7 +115,10 @@ it('does not tell the screens about the upload and return of its own edit', asyn
 describe('a lost reply', () => {
   it('creates one remake, without a conflict with its next edit', async () => {
     const { first, second, remake } = await openSyncedPhones(server);
-    const { id } = await addRemake(first.kitchen, { dishId: remake.dishId, methodNote: 'One' });
+    const { id } = await addRemakeWithPhoto(first.kitchen, {
+      dishId: remake.dishId,
+      methodNote: 'One',
+    });
     first.interceptOnce('PUT /remakes', loseReply);
     await first.synchronize();
     await editRemake(first.kitchen, id, { methodNote: 'Two' });
@@ -137,7 +143,7 @@ describe('a lost reply', () => {
 describe('a failure', () => {
   it('marks the waiting remakes when the server cannot be reached', async () => {
     const phone = await openSyncPhone(server);
-    const { id } = await addRemake(phone.kitchen);
+    const { id } = await addRemakeWithPhoto(phone.kitchen);
     phone.intercept('', dropRequest);
     await phone.synchronize();
     expect((await getRemake(phone.kitchen, id)).syncState).toBe('error');
@@ -146,7 +152,7 @@ describe('a failure', () => {
 
   it('is cleared by Retry', async () => {
     const phone = await openSyncPhone(server);
-    await addRemake(phone.kitchen);
+    await addRemakeWithPhoto(phone.kitchen);
     phone.interceptOnce('POST /media', replyWithError(500, 'internal_error'));
     await synchronizeInTurn(phone, phone);
     expect(phone.getStatus()).toMatchObject({ errorCode: null, unsyncedCount: 0 });
@@ -154,7 +160,7 @@ describe('a failure', () => {
 
   it('is not reported when the phone goes offline during an upload', async () => {
     const phone = await openSyncPhone(server);
-    const { id } = await addRemake(phone.kitchen);
+    const { id } = await addRemakeWithPhoto(phone.kitchen);
     phone.intercept('POST /media', (_route, send) => {
       phone.device.setSwitches({ isOffline: true });
       return send();
@@ -169,8 +175,8 @@ describe('a failure', () => {
     ['gets no reply', dropRequest],
   ])('does not block other remakes when one %s', async (_name, interceptor) => {
     const phone = await openSyncPhone(server);
-    const failing = await addRemake(phone.kitchen);
-    const other = await addRemake(phone.kitchen);
+    const failing = await addRemakeWithPhoto(phone.kitchen);
+    const other = await addRemakeWithPhoto(phone.kitchen);
     phone.intercept(`PUT /remakes/${failing.id}`, interceptor);
     await phone.synchronize();
     expect((await getRemake(phone.kitchen, failing.id)).syncState).toBe('error');
@@ -179,8 +185,8 @@ describe('a failure', () => {
 
   it('sends no further photos in a pass once the quota is full, but still sends text', async () => {
     const { first, remake } = await openSyncedPhones(server);
-    await addRemake(first.kitchen);
-    await addRemake(first.kitchen);
+    await addRemakeWithPhoto(first.kitchen);
+    await addRemakeWithPhoto(first.kitchen);
     await editRemake(first.kitchen, remake.id, { methodNote: 'Text only' });
     first.routes.length = 0;
     first.intercept('POST /media', replyWithError(413, 'media_quota_exceeded'));
@@ -211,7 +217,7 @@ describe('stopping', () => {
     'abandons a hanging %s, and the next launch finishes the upload',
     async routePrefix => {
       const phone = await openSyncPhone(server);
-      await addRemake(phone.kitchen);
+      await addRemakeWithPhoto(phone.kitchen);
       phone.interceptOnce(routePrefix, neverReply);
       void phone.synchronize();
       await waitUntil(() => phone.routes.some(route => route.startsWith(routePrefix)));

@@ -1,6 +1,6 @@
 import type { Kitchen } from '@services/Kitchen';
 
-import { addRemake, editRemake, listRemakes } from '../../support/logRecords';
+import { addRemakeWithPhoto, editRemake, listRemakes } from '../../support/logRecords';
 import { openSyncPhone } from '../../support/syncPhone';
 import type { Driver } from '../createDriver';
 import { defineScenes } from '../Scene';
@@ -81,7 +81,9 @@ export const accountScenes = defineScenes({
       // An earlier scene's failure would otherwise keep sync waiting for its retry.
       await driver.page.evaluate(() => window.originalKitchen.sync.synchronize());
       await driver.holdRequests('/media');
-      await editOnOtherPhone(driver, kitchen => addRemake(kitchen, { cookedOn: '2020-01-01' }));
+      await editOnOtherPhone(driver, kitchen =>
+        addRemakeWithPhoto(kitchen, { cookedOn: '2020-01-01' })
+      );
       await openBackup(driver);
       await driver.waitForText('Restoring');
     },

@@ -1,5 +1,5 @@
 import { createTestPhone } from '../createTestPhone';
-import { addDishWithRemakes } from '../exportFixtures';
+import { addDishWithRemakes } from '../logRecords';
 import { getPane } from './logSteps';
 import type { Phone } from './openPhone';
 

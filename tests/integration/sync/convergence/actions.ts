@@ -6,7 +6,7 @@ import { loadConflictingRecords } from '@services/sync/conflictService';
 
 import {
   addPin,
-  addRemake,
+  addRemakeWithPhoto,
   deleteRemakePermanently,
   editRemake,
   importTestPhoto,
@@ -28,7 +28,9 @@ type Remake = Awaited<ReturnType<typeof listRemakes>>[number];
 
 const REMAKE_EDITS: Record<string, (actor: Actor, remake: Remake) => Promise<unknown>> = {
   async addRemakeToDish({ phone, ledger }, { id, dishId }) {
-    ledger.addRemake((await addRemake(phone.kitchen, { dishId, referenceRemakeId: id })).id);
+    ledger.addRemake(
+      (await addRemakeWithPhoto(phone.kitchen, { dishId, referenceRemakeId: id })).id
+    );
   },
   extendNote: ({ phone, ledger }, { id, methodNote }) =>
     editRemake(phone.kitchen, id, { methodNote: `${methodNote} ${ledger.addWord(id)}`.trim() }),
@@ -89,7 +91,7 @@ export async function resolveConflicts({ phone, ledger, seed }: Omit<Actor, 'pho
 }
 
 export async function addDishWithRemake({ phone, ledger }: Pick<Actor, 'phone' | 'ledger'>) {
-  ledger.addRemake((await addRemake(phone.kitchen)).id);
+  ledger.addRemake((await addRemakeWithPhoto(phone.kitchen)).id);
 }
 
 /** The relative frequency of each edit. */
