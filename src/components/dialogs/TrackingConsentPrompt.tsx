@@ -31,7 +31,7 @@ export function TrackingConsentPrompt(): ReactElement | null {
   useEffect(() => clearTrackingPromptRequest, []);
 
   function storeAnswer(answer: 'granted' | 'denied'): void {
-    setConsent(answer, { onSettled: clearTrackingPromptRequest });
+    setConsent(answer, { onCommitd: clearTrackingPromptRequest });
   }
 
   if (!isDue || trackingPrompt) {

@@ -17,7 +17,7 @@ interface SliderRowProps {
   /** Called while the thumb moves; it must not set React state. */
   onSlide(value: number): void;
   /** Called on release, and by the step buttons. */
-  onSettle(value: number): void;
+  onCommit(value: number): void;
 }
 
 /** A slider between two step buttons, which serve fine adjustment and screen readers. */
@@ -27,7 +27,7 @@ export function SliderRow({
   range: { min, max, step },
   isDisabled = false,
   onSlide,
-  onSettle,
+  onCommit,
 }: SliderRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
@@ -47,7 +47,7 @@ export function SliderRow({
         icon='minus'
         label={t('twinFrame.decrease', { label })}
         isDisabled={isDisabled || value <= min}
-        onPress={() => onSettle(clamp(value - step, min, max))}
+        onPress={() => onCommit(clamp(value - step, min, max))}
       />
       <View aria-hidden style={styles.track}>
         <Slider
@@ -55,7 +55,7 @@ export function SliderRow({
           disabled={isDisabled}
           tapToSeek
           onValueChange={fraction => onSlide(getValueAt(fraction))}
-          onSlidingComplete={fraction => onSettle(getValueAt(fraction))}
+          onSlidingComplete={fraction => onCommit(getValueAt(fraction))}
           thumbTintColor={isDisabled ? colors.outlineVariant : colors.primary}
           minimumTrackTintColor={colors.outlineVariant}
           maximumTrackTintColor={colors.outlineVariant}
@@ -66,7 +66,7 @@ export function SliderRow({
         icon='plus'
         label={t('twinFrame.increase', { label })}
         isDisabled={isDisabled || value >= max}
-        onPress={() => onSettle(clamp(value + step, min, max))}
+        onPress={() => onCommit(clamp(value + step, min, max))}
       />
     </View>
   );

@@ -83,7 +83,7 @@ export function OverlayViewfinder({ reference, onCapture }: OverlayViewfinderPro
           value={settledOpacity}
           range={OPACITY_RANGE}
           onSlide={value => opacity.set(value)}
-          onSettle={value => {
+          onCommit={value => {
             opacity.set(value);
             setSettledOpacity(value);
           }}

@@ -62,7 +62,7 @@ export function AlignmentEditor({ comparison }: AlignmentEditorProps): ReactElem
             value={opacity.committed}
             range={OPACITY_RANGE}
             onSlide={value => opacity.live.set(value)}
-            onSettle={opacity.commitValue}
+            onCommit={opacity.commitValue}
           />
         )}
       </View>

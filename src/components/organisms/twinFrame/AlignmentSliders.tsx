@@ -74,7 +74,7 @@ export function AlignmentSliders({ photo, alignment }: AlignmentSlidersProps): R
         value={control.getValue(alignment.committed)}
         range={control.range}
         onSlide={value => alignment.live.set(control.applyValue(source, value))}
-        onSettle={value => alignment.commitValue(control.applyValue(source, value))}
+        onCommit={value => alignment.commitValue(control.applyValue(source, value))}
       />
     </>
   );

@@ -23,7 +23,7 @@ export function CropSliders({
 
   const createHandlers = (getCrop: (value: number) => Crop) => ({
     onSlide: (value: number) => live.set(getCrop(value)),
-    onSettle: (value: number) => commitValue(getCrop(value)),
+    onCommit: (value: number) => commitValue(getCrop(value)),
   });
   const renderPositionSlider = (axis: 'x' | 'y', label: string) => (
     <SliderRow
