@@ -41,10 +41,10 @@ impl Database {
         let mut write_connection = open_connection(path)?;
         migrate(&mut write_connection)?;
         // Random ids scatter writes over index pages. A 16 MB cache keeps those pages, and a
-        // checkpoint every 16 MB of log writes each once; a longer log is truncated to 32 MB.
+        // checkpoint every 8 MB of log writes each once; a longer log is truncated to 32 MB.
         write_connection.batch_execute(
             "PRAGMA cache_size = -16000;
-             PRAGMA wal_autocheckpoint = 4000;
+             PRAGMA wal_autocheckpoint = 2000;
              PRAGMA journal_size_limit = 32000000;",
         )?;
         Ok(Self {
