@@ -38,7 +38,7 @@ export function DishMenu({ dish, remakeCount, onClose, onDeleted }: DishMenuProp
         confirmLabel={t('dishes.delete')}
         isDestructive
         isLoading={deleteDish.isPending}
-        onConfirm={() => deleteDish.mutate(dish.id, { onSuccess: onDeleted, onCommitd: onClose })}
+        onConfirm={() => deleteDish.mutate(dish.id, { onSuccess: onDeleted, onSettled: onClose })}
         onCancel={onClose}
       />
     );

@@ -31,7 +31,7 @@ export function TrackingConsentPrompt(): ReactElement | null {
   useEffect(() => clearTrackingPromptRequest, []);
 
   function storeAnswer(answer: 'granted' | 'denied'): void {
-    setConsent(answer, { onCommitd: clearTrackingPromptRequest });
+    setConsent(answer, { onSettled: clearTrackingPromptRequest });
   }
 
   if (!isDue || trackingPrompt) {

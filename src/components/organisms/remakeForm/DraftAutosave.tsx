@@ -58,7 +58,7 @@ export function DraftAutosave({ form, state, isImportingPhoto }: DraftAutosavePr
                 variant='tonal'
                 label={t('remakeForm.draft.discard')}
                 onPress={() =>
-                  saveDraft(state.initialValues, { onCommitd: leaveConfirmation.confirm })
+                  saveDraft(state.initialValues, { onSettled: leaveConfirmation.confirm })
                 }
               />
               <PillButton
