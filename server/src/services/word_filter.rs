@@ -8,24 +8,36 @@ const ALLOWED_WORDS: &[&str] = &[
     "adolf", "bobs", "boned", "bonner", "breast", "cracker", "cummings", "dong", "fetish",
     "flange", "foursome", "fuchs", "ghetto", "ho", "hoe", "homosexual", "kum", "lesbian",
     "muff", "naked", "nga", "niger", "nips", "nude", "phuc", "pp", "pregnant", "prick", "queer",
-    "scum", "scummy", "secs", "sexy", "sperm", "testicle", "tidies", "vixen", "weenie", "xxx",
+    "rapee", "scum", "scummy", "secs", "sexy", "sperm", "testicle", "tidies", "vixen", "weenie",
+    "xxx",
 ];
 
 /// Dishes and ingredients that hold a word which is prohibited on its own.
 #[rustfmt::skip]
 const ALLOWED_PHRASES: &[&[&str]] = &[
-    &["broccoli", "rape"], &["cime", "di", "rape"], &["cock", "a", "leekie"],
-    &["faggots", "and", "peas"], &["food", "porn"], &["homo", "milk"], &["rape", "blossoms"],
-    &["rape", "oil"], &["rape", "seed"], &["spotted", "dick"],
+    &["better", "than", "sex"], &["broccoli", "rape"], &["cime", "di", "rape"],
+    &["cock", "a", "leekie"], &["cock", "crab"], &["cold", "retard"], &["de", "rape"],
+    &["faggot", "of"], &["faggots", "and"], &["faggots", "in"], &["faggots", "with"],
+    &["food", "porn"], &["fridge", "retard"], &["fromage", "rape"], &["homo", "milk"],
+    &["hour", "retard"], &["jap", "chae"], &["jap", "pumpkin"], &["miyeok", "gook"],
+    &["overnight", "retard"], &["rape", "al"], &["rape", "blossoms"], &["rape", "greens"],
+    &["rape", "oil"], &["rape", "seed"], &["retard", "for"], &["retard", "in"],
+    &["retard", "overnight"], &["retard", "the"], &["retarded", "dough"], &["retarded", "for"],
+    &["retarded", "in"], &["retarded", "overnight"], &["spotted", "dick"],
+    &["spotted", "dicks"],
 ];
 
 /// Rated too mild by rustrict, or matched by it only in part. Plurals count too.
 #[rustfmt::skip]
 const ADDED_WORDS: &[&str] = &[
-    "bullshit", "chinaman", "clusterfuck", "cocksucker", "darkie", "gook", "horseshit", "injun",
-    "jap", "motherfucker", "motherfucking", "negroid", "paki", "pikey", "raghead", "shemale",
-    "shitty", "spic", "towelhead", "tranny", "wetback",
+    "bullshit", "chinaman", "chinky", "cocksucker", "dago", "darkie", "gook", "horseshit",
+    "injun", "jap", "negroid", "paki", "pikey", "raghead", "shemale", "shite", "shithole",
+    "shitshow", "shitting", "shitty", "slutty", "spic", "towelhead", "trannie", "tranny",
+    "wetback", "wop",
 ];
+
+/// Prohibited in any compound, since no ordinary word holds them.
+const ROOTS: &[&str] = &["fuck", "nigger", "niggaz"];
 
 const INFLECTIONS: &[&str] = &["", "s", "es", "ed", "er", "ers", "ing", "y"];
 const MASK: char = '\u{2588}';
@@ -64,7 +76,9 @@ fn is_prohibited(word: &str) -> bool {
     if !word.is_ascii() || word.starts_with(|character: char| character.is_ascii_digit()) {
         return false;
     }
-    if ADDED_WORDS.contains(&word.strip_suffix('s').unwrap_or(word)) {
+    let word = word.trim_end_matches(|character: char| character.is_ascii_digit());
+    let has_root = word.starts_with("cunt") || ROOTS.iter().any(|root| word.contains(root));
+    if has_root || ADDED_WORDS.contains(&word.strip_suffix('s').unwrap_or(word)) {
         return true;
     }
     let is_inflection = |suffix: &str| INFLECTIONS.contains(&suffix);
@@ -99,6 +113,7 @@ mod tests {
             "Sauerkraut", "Pho", "Pissaladière", "Pasta puttanesca", "Cassoulet", "Sea bass", "Matzo balls",
             "Skim the scum", "Hoe cakes", "Ho fun", "Dong Po pork", "Japchae", "Shish kebab", "Nigiri",
             "Nigella seeds", "Shito", "Fukujinzuke", "Titanic portion", "Bangers and mash", "Jewish penicillin",
+            "Cold retard", "Retard the dough", "Retarded overnight", "Faggots in gravy", "Jap chae", "Carottes rapees",
             "Sear for 30 secs", "Lee Kum Kee sauce", "455 °F for 35m, 8008 g, 54C", "Яблочный сок", "Çok güzel", "Σπανακόπιτα 麻婆豆腐 🍕 🍆",
         ];
         let refused_words: Vec<_> = texts.into_iter().filter_map(find_prohibited_word).collect();
@@ -112,6 +127,7 @@ mod tests {
             "fuck", "FUCKING", "fucked", "motherfucker", "shit", "Shitty", "bullshit", "sh1t", "f*ck", "fuuuck",
             "cunt", "bitch", "bitches", "asshole", "dick", "cock", "pussy", "whore", "slut", "twat", "wanker",
             "bastard", "nigger", "niggers", "faggot", "retard", "kike", "chink", "spic", "pakis", "tranny", "rape",
+            "fuckwit", "cuntface", "shithole", "shit123", "@fuck", "trannies", "wop",
         ];
         let missed_words: Vec<_> = words
             .into_iter()
