@@ -93,12 +93,12 @@ pub fn restore_backup(storage: &StorageSettings, directory: &Path) -> Result<()>
     sync::get_epoch(&mut copy)
         .with_context(|| format!("{} is not a backup", backup_path.display()))?;
     database::migrate(&mut copy)?;
-    // Phones hold revisions that the backup lacks. Continuing from the clock, which outruns any
+    // Phones hold revisions that the backup lacks. Continuing from the clock, which exceeds any
     // kitchen's counter, keeps a later change from getting one of those numbers again.
     copy.transaction(|copy| sync::start_epoch(copy, Timestamp::now().as_unix_milliseconds()))?;
     let missing_keys = copy_media(
         &mut copy,
-        &MediaStore::at(&directory.join(MEDIA_DIRECTORY_NAME)),
+        &MediaStore::from_root(&directory.join(MEDIA_DIRECTORY_NAME)),
         &MediaStore::open(&storage.media_directory)?,
     )?;
     drop(copy);

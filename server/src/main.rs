@@ -42,7 +42,7 @@ async fn serve(environment: &Environment) -> anyhow::Result<()> {
     let adapters = Adapters::from_environment(environment)?;
     let listener = server::bind(environment.read_bind_address()?)?;
     let context = Context::open(settings, adapters)?;
-    server::announce(&listener)?;
+    server::print_listen_address(&listener)?;
     let server = server::start(listener, context, server::create_app)?;
     Ok(server.await?)
 }

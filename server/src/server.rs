@@ -74,7 +74,7 @@ pub fn bind(address: SocketAddr) -> anyhow::Result<TcpListener> {
 }
 
 /// Prints the line that scripts wait for.
-pub fn announce(listener: &TcpListener) -> io::Result<()> {
+pub fn print_listen_address(listener: &TcpListener) -> io::Result<()> {
     println!("listening on http://{}", listener.local_addr()?);
     Ok(())
 }

@@ -58,6 +58,6 @@ async fn main() -> anyhow::Result<()> {
     }
     let mailer = Arc::new(FakeMailer::default());
     let context = Context::open(settings, create_adapters(Arc::clone(&mailer)))?;
-    server::announce(&listener)?;
+    server::print_listen_address(&listener)?;
     Ok(twinplate_dev_server::start(listener, context, mailer)?.await?)
 }

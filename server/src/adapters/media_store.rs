@@ -22,13 +22,13 @@ pub struct MediaStore {
 
 impl MediaStore {
     /// A store that is only read, and may be on a read-only file system.
-    pub fn at(root: &Path) -> Self {
+    pub fn from_root(root: &Path) -> Self {
         Self { root: root.into() }
     }
 
     pub fn open(root: &Path) -> io::Result<Self> {
         fs::create_dir_all(root.join(STAGING_DIRECTORY_NAME))?;
-        Ok(Self::at(root))
+        Ok(Self::from_root(root))
     }
 
     pub fn get_path(&self, kitchen_id: KitchenId, key: MediaKey) -> PathBuf {

@@ -23,7 +23,7 @@ pub struct KitchenState {
     pub is_barred_from_posting: bool,
 }
 
-/// A session's kitchen is missing only when its deletion overtook the request.
+/// A session's kitchen is missing only when its deletion committed during the request.
 pub fn create_deleted_error() -> ApiError {
     ErrorCode::AccountDeleted.with_message("the account has been deleted")
 }

@@ -11,6 +11,9 @@ use crate::{
     schema::remakes,
 };
 
+/// Bounds the memory of one pull: 500 remakes at their text limits would take about 90 MB.
+const MAX_PAGE_TEXT_BYTE_COUNT: usize = 2 * 1024 * 1024;
+
 /// The columns that decide whether a write or a deletion may proceed.
 #[derive(Queryable, Selectable)]
 #[diesel(table_name = remakes)]
@@ -51,19 +54,30 @@ pub fn get(connection: &mut SqliteConnection, id: RemakeId) -> QueryResult<Remak
         .first(connection)
 }
 
+/// Stops early, and returns `true`, once the remakes hold more than `MAX_PAGE_TEXT_BYTE_COUNT`.
 pub fn list_changed(
     connection: &mut SqliteConnection,
     kitchen_id: KitchenId,
     since: Revision,
     limit: i64,
-) -> QueryResult<Vec<Remake>> {
-    remakes::table
+) -> QueryResult<(Vec<Remake>, bool)> {
+    let rows = remakes::table
         .filter(remakes::kitchen_id.eq(kitchen_id))
         .filter(remakes::revision.gt(since))
         .order(remakes::revision)
         .limit(limit)
         .select(Remake::as_select())
-        .load(connection)
+        .load_iter::<Remake, DefaultLoadingMode>(connection)?;
+    let (mut remakes, mut text_byte_count) = (Vec::new(), 0);
+    for row in rows {
+        let remake = row?;
+        text_byte_count += remake.content.count_text_bytes();
+        remakes.push(remake);
+        if text_byte_count > MAX_PAGE_TEXT_BYTE_COUNT {
+            return Ok((remakes, true));
+        }
+    }
+    Ok((remakes, false))
 }
 
 pub fn list_media_keys(

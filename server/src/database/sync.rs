@@ -36,14 +36,17 @@ pub fn start_epoch(
     connection: &mut SqliteConnection,
     min_revision: Revision,
 ) -> QueryResult<usize> {
+    // A backup of a restored server keeps the earlier boundary: what that restore lost is still lost.
+    if get_initial_revision(connection)? == 0 {
+        diesel::update(kitchens::table)
+            .set(kitchens::restored_revision.eq(kitchens::revision))
+            .execute(connection)?;
+    }
     diesel::update(sync_state::table)
         .set((
             sync_state::epoch.eq(Uuid::new_v4().simple().to_string()),
             sync_state::initial_revision.eq(min_revision),
         ))
-        .execute(connection)?;
-    diesel::update(kitchens::table)
-        .set(kitchens::restored_revision.eq(kitchens::revision))
         .execute(connection)?;
     diesel::update(kitchens::table.filter(kitchens::revision.lt(min_revision)))
         .set(kitchens::revision.eq(min_revision))

@@ -1,3 +1,5 @@
+use std::f64::consts::PI;
+
 use diesel::{deserialize::FromSqlRow, expression::AsExpression, prelude::*, sql_types::Text};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
@@ -131,7 +133,27 @@ impl RemakeContent {
         normalize_text("vsLastNote", &mut self.vs_last_note, 0..=MAX_NOTE_LENGTH)?;
         self.crop.validate()?;
         check_range("alignment.scale", self.alignment.scale, 0.25..=4.0)?;
+        check_range("alignment.offsetX", self.alignment.offset_x, -1.0..=1.0)?;
+        check_range("alignment.offsetY", self.alignment.offset_y, -1.0..=1.0)?;
+        check_range(
+            "alignment.rotationRadians",
+            self.alignment.rotation_radians,
+            -PI..=PI,
+        )?;
         self.pins.normalize()
+    }
+
+    pub fn count_text_bytes(&self) -> usize {
+        let pin_texts = self
+            .pins
+            .0
+            .iter()
+            .flat_map(|pin| pin.note.iter().chain([&pin.label]));
+        [&self.pantry_note, &self.method_note, &self.vs_last_note]
+            .into_iter()
+            .chain(pin_texts)
+            .map(String::len)
+            .sum()
     }
 
     pub fn list_photo_keys(&self) -> impl Iterator<Item = MediaKey> {

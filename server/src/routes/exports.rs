@@ -66,7 +66,7 @@ async fn spend_on_export(
     session: Session,
     body: Json<SpendRequest>,
 ) -> ApiResult<Json<Spend>> {
-    exports::spend(&context, session.kitchen_id, body.0)
+    exports::spend_coins(&context, session.kitchen_id, body.0)
         .await
         .map(Json)
 }
@@ -83,7 +83,7 @@ async fn complete_export(
     session: Session,
     body: Json<ExportReference>,
 ) -> ApiResult<HttpResponse> {
-    exports::complete(&context, session.kitchen_id, body.export_id).await?;
+    exports::complete_export(&context, session.kitchen_id, body.export_id).await?;
     Ok(HttpResponse::NoContent().finish())
 }
 
@@ -98,7 +98,7 @@ async fn refund_export(
     session: Session,
     body: Json<ExportReference>,
 ) -> ApiResult<Json<Refund>> {
-    let balance = exports::refund(&context, session.kitchen_id, body.export_id).await?;
+    let balance = exports::refund_export(&context, session.kitchen_id, body.export_id).await?;
     Ok(Json(Refund { balance }))
 }
 

@@ -55,7 +55,7 @@ async fn upload_media(
             ErrorCode::MalformedRequest.with_message("the first form field must be file")
         })?;
     let chunks = read_chunks(field, form, idle_timeout);
-    media::upload(&context, session.kitchen_id, chunks)
+    media::upload_file(&context, session.kitchen_id, chunks)
         .await
         .map(Json)
 }
@@ -117,6 +117,9 @@ async fn download_media(
         .set_content_type(content_type)
         .disable_content_disposition()
         .into_response(&request);
+    if response.status().is_client_error() {
+        return Ok(response);
+    }
     let headers = response.headers_mut();
     headers.insert(
         header::CACHE_CONTROL,

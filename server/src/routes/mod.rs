@@ -34,5 +34,6 @@ pub fn configure(config: &mut ServiceConfig) {
         .configure(pages::configure)
         .service(events::open_events)
         .service(health::get_health)
+        .route("/health", web::head().to(actix_web::HttpResponse::Ok))
         .default_service(web::to(errors::reject_unknown_route));
 }

@@ -18,10 +18,10 @@ use crate::{
     },
 };
 
-/// The phone settles what it is given, so a longer list is worked off over several launches.
+/// The phone resolves each listed export, so later launches return the rest.
 const MAX_LISTED_EXPORT_COUNT: i64 = 500;
 
-pub async fn spend(
+pub async fn spend_coins(
     context: &Context,
     kitchen_id: KitchenId,
     request: SpendRequest,
@@ -85,7 +85,11 @@ fn charge_export(
     })
 }
 
-pub async fn complete(context: &Context, kitchen_id: KitchenId, id: ExportId) -> ApiResult<()> {
+pub async fn complete_export(
+    context: &Context,
+    kitchen_id: KitchenId,
+    id: ExportId,
+) -> ApiResult<()> {
     context
         .database
         .write(
@@ -102,7 +106,11 @@ pub async fn complete(context: &Context, kitchen_id: KitchenId, id: ExportId) ->
 }
 
 /// Returns the balance after the refund.
-pub async fn refund(context: &Context, kitchen_id: KitchenId, id: ExportId) -> ApiResult<i64> {
+pub async fn refund_export(
+    context: &Context,
+    kitchen_id: KitchenId,
+    id: ExportId,
+) -> ApiResult<i64> {
     let job = move |connection: &mut _| {
         let balance = kitchens::get_state(connection, kitchen_id)?.coins;
         match exports::find(connection, kitchen_id, id)? {

@@ -29,7 +29,7 @@ pub struct MediaFile {
 }
 
 /// Streams `chunks` to disk, and judges the file by its content.
-pub async fn upload(
+pub async fn upload_file(
     context: &Context,
     kitchen_id: KitchenId,
     chunks: impl Stream<Item = ApiResult<impl AsRef<[u8]>>>,

@@ -92,7 +92,7 @@ async fn clean_kitchen(context: &Context, kitchen_id: KitchenId) -> ApiResult<()
             return Ok(());
         }
     }
-    // The age limit spares files whose rows were inserted after the plan was read.
+    // The age limit excludes files whose rows were inserted after the plan was read.
     context
         .access_media(move |store| {
             Ok(store.remove_unknown_files(kitchen_id, GRACE_PERIOD, |key| {

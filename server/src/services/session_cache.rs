@@ -55,7 +55,7 @@ mod tests {
     use crate::models::ids::{KitchenId, SessionId};
 
     #[test]
-    fn ignores_a_lookup_that_a_sign_out_overtook() {
+    fn ignores_a_lookup_that_began_before_a_sign_out() {
         let cache = SessionCache::default();
         let session = Session {
             id: SessionId::generate(),

@@ -56,7 +56,9 @@ fn add_changes(
 ) -> ApiResult<()> {
     let limit = PAGE_SIZE as i64 + 1;
     page.dishes = dishes::list_changed(connection, kitchen_id, since, limit)?;
-    page.remakes = remakes::list_changed(connection, kitchen_id, since, limit)?;
+    let (changed_remakes, is_truncated) =
+        remakes::list_changed(connection, kitchen_id, since, limit)?;
+    page.remakes = changed_remakes;
     let mut tombstones = sync::list_tombstones(connection, kitchen_id, since, limit)?;
 
     // Every change has its own revision, so the page is the lowest revisions of the three lists.
@@ -64,9 +66,14 @@ fn add_changes(
         .chain(page.remakes.iter().map(|remake| remake.revision))
         .chain(tombstones.iter().map(|tombstone| tombstone.revision))
         .collect();
-    if revisions.len() > PAGE_SIZE {
-        revisions.sort_unstable();
-        let last_revision = revisions[PAGE_SIZE - 1];
+    revisions.sort_unstable();
+    let count_bound = (revisions.len() > PAGE_SIZE).then(|| revisions[PAGE_SIZE - 1]);
+    let size_bound = page
+        .remakes
+        .last()
+        .filter(|_| is_truncated)
+        .map(|remake| remake.revision);
+    if let Some(last_revision) = count_bound.into_iter().chain(size_bound).min() {
         page.dishes.retain(|dish| dish.revision <= last_revision);
         page.remakes
             .retain(|remake| remake.revision <= last_revision);

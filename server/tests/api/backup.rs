@@ -120,3 +120,17 @@ async fn corrupt_backup_leaves_the_data_in_place() {
     server.reconnect(&mut cook);
     assert_eq!(cook.pull_all().await["revision"], 1);
 }
+
+#[actix_web::test]
+async fn second_restore_keeps_the_first_restored_revision() {
+    let (mut server, mut cook, _) = start_process_with_dish().await;
+
+    for _ in 0..2 {
+        let backup_directory = server.create_backup();
+        server.restore(&backup_directory);
+        std::fs::remove_dir_all(backup_directory).unwrap();
+    }
+
+    server.reconnect(&mut cook);
+    assert_eq!(cook.pull_all().await["restoredRevision"], 1);
+}

@@ -18,7 +18,7 @@ fn create_jpeg_declaring(width: u16, height: u16) -> Vec<u8> {
 #[actix_web::test]
 async fn owner_downloads_the_uploaded_bytes_with_private_caching() {
     let (_server, cook) = start_with_cook().await;
-    let photo = pad(create_jpeg(64, 48), 300_000);
+    let photo = pad_file(create_jpeg(64, 48), 300_000);
     let media = cook.upload(&photo).await.expect_success();
 
     let reply = cook.get(&get_text(&media, "url")).await;
@@ -91,11 +91,11 @@ async fn file_one_byte_over_its_limit_gets_413() {
         (create_jpeg(8, 8), 15 * MEBIBYTE),
         (M4A_VOICE_NOTE.to_vec(), 2 * MEBIBYTE),
     ] {
-        cook.upload(&pad(file.clone(), limit))
+        cook.upload(&pad_file(file.clone(), limit))
             .await
             .expect_success();
 
-        cook.upload(&pad(file, limit + 1))
+        cook.upload(&pad_file(file, limit + 1))
             .await
             .assert_error(413, "payload_too_large");
     }
@@ -120,7 +120,7 @@ async fn jpeg_that_declares_over_64_megapixels_gets_413() {
 async fn quota_holds_under_concurrent_uploads() {
     let server = TestServer::start_with(|settings, _| settings.media_quota_bytes = 3000);
     let cook = server.create_cook().await;
-    let photo = pad(create_jpeg(8, 8), 1000);
+    let photo = pad_file(create_jpeg(8, 8), 1000);
 
     let replies = join_all((0..8).map(|_| cook.upload(&photo))).await;
 

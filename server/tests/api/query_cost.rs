@@ -79,6 +79,7 @@ async fn pull_costs_the_same_in_a_large_kitchen() {
             assert_eq!(
                 remakes::list_changed(connection, id, since, 501)
                     .unwrap()
+                    .0
                     .len(),
                 1
             );

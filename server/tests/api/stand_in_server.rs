@@ -37,7 +37,7 @@ impl StandInServer {
         let server = HttpServer::new(move || {
             App::new()
                 .app_data(shared_state.clone())
-                .default_service(web::to(answer))
+                .default_service(web::to(handle_request))
         })
         .workers(1)
         .disable_signals()
@@ -80,7 +80,7 @@ pub fn bind_loopback() -> (TcpListener, String) {
     (listener, url)
 }
 
-async fn answer(
+async fn handle_request(
     state: web::Data<Mutex<State>>,
     request: HttpRequest,
     body: web::Bytes,

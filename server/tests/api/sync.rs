@@ -91,3 +91,25 @@ async fn pages_of_500_cover_every_kind_of_change_once() {
         601
     );
 }
+
+#[actix_web::test]
+async fn page_ends_early_when_its_text_exceeds_2_mib() {
+    let (_server, cook) = start_with_cook().await;
+    let note = "👨‍👩‍👧‍👦".repeat(1000);
+    let notes = json!({"pantryNote": note, "methodNote": note, "vsLastNote": note});
+    let body = merge(cook.prepare_remake(&cook.create_dish().await).await, notes);
+    for _ in 0..30 {
+        cook.put_remake(&generate_id(), body.clone())
+            .await
+            .expect_success();
+    }
+
+    let first_page = cook.pull_all().await;
+    let last_page = cook.pull(&first_page["revision"]).await;
+
+    assert_eq!(first_page["hasMore"], true);
+    assert_eq!(
+        [first_page, last_page].map(|page| get_items(&page, "remakes").len()),
+        [28, 2]
+    );
+}

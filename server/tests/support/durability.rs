@@ -8,7 +8,7 @@ use serde_json::{Value, json};
 
 use super::{
     client::{Client, Reply, get_items, get_text},
-    fixtures::{create_dish_body, create_jpeg, create_remake_body, generate_id, pad},
+    fixtures::{create_dish_body, create_jpeg, create_remake_body, generate_id, pad_file},
     server_process::ServerProcess,
 };
 
@@ -24,7 +24,7 @@ struct Workload {
 }
 
 fn create_photo() -> Vec<u8> {
-    pad(create_jpeg(8, 8), PHOTO_BYTE_COUNT)
+    pad_file(create_jpeg(8, 8), PHOTO_BYTE_COUNT)
 }
 
 /// `None` when the server is gone.

@@ -59,7 +59,7 @@ pub fn create_jpeg(width: u32, height: u32) -> Vec<u8> {
 }
 
 /// Appends zeros, which decoders ignore after the end of an image.
-pub fn pad(mut file: Vec<u8>, byte_count: usize) -> Vec<u8> {
+pub fn pad_file(mut file: Vec<u8>, byte_count: usize) -> Vec<u8> {
     file.resize(byte_count, 0);
     file
 }
