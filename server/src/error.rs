@@ -31,6 +31,8 @@ pub enum ErrorCode {
     DishDeleted,
     RemakeDeleted,
     SnapshotDeleted,
+    PreconditionFailed,
+    RangeNotSatisfiable,
     PayloadTooLarge,
     MediaQuotaExceeded,
     UnsupportedMediaType,

@@ -36,7 +36,8 @@ pub struct SyncPage {
     /// Changes when the server is restored from a backup.
     pub sync_epoch: String,
     /// The kitchen's revision in the restored backup: later changes of the previous epoch were
-    /// lost. 0 when the server was never restored or the backup lacked the kitchen.
+    /// lost. After repeated restores, that of the earliest backup. 0 when the server was never
+    /// restored or the backup lacked the kitchen.
     #[schema(value_type = i64)]
     pub restored_revision: Revision,
     pub has_more: bool,

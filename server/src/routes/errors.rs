@@ -68,6 +68,8 @@ impl ResponseError for ApiError {
             | ReceiptForAnotherKitchen
             | PurchasePending => StatusCode::CONFLICT,
             DishDeleted | RemakeDeleted | SnapshotDeleted => StatusCode::GONE,
+            PreconditionFailed => StatusCode::PRECONDITION_FAILED,
+            RangeNotSatisfiable => StatusCode::RANGE_NOT_SATISFIABLE,
             PayloadTooLarge | MediaQuotaExceeded => StatusCode::PAYLOAD_TOO_LARGE,
             UnsupportedMediaType => StatusCode::UNSUPPORTED_MEDIA_TYPE,
             InvalidValue | DishNotFound | MediaNotFound | InvalidReference | TooManyPins

@@ -3,8 +3,11 @@ use std::time::Duration;
 use actix_files::NamedFile;
 use actix_multipart::{Field, Multipart, MultipartError};
 use actix_web::{
-    HttpRequest, HttpResponse, get,
-    http::header::{self, HeaderValue},
+    HttpRequest, HttpResponse, ResponseError, get,
+    http::{
+        StatusCode,
+        header::{self, HeaderValue},
+    },
     post,
     web::{Bytes, Data, Json, Path},
 };
@@ -92,13 +95,33 @@ async fn read_next<T>(
         .map_err(|error| ErrorCode::MalformedRequest.with_message(error.to_string()))
 }
 
+/// Gives the API's error body to a refusal by `NamedFile`, which has none.
+fn convert_file_error(file_response: &HttpResponse) -> HttpResponse {
+    let error = match file_response.status() {
+        StatusCode::PRECONDITION_FAILED => ErrorCode::PreconditionFailed
+            .with_message("a precondition header does not match the file"),
+        StatusCode::RANGE_NOT_SATISFIABLE => {
+            ErrorCode::RangeNotSatisfiable.with_message("the Range header is outside the file")
+        }
+        _ => ErrorCode::MalformedRequest.with_message("the Range header is invalid"),
+    };
+    let mut response = error.error_response();
+    if let Some(range) = file_response.headers().get(header::CONTENT_RANGE) {
+        response
+            .headers_mut()
+            .insert(header::CONTENT_RANGE, range.clone());
+    }
+    response
+}
+
 /// Returns a file to its owner, or the image of a visible Plaza post to any cook. Supports ranges.
 #[utoipa::path(params(("key" = MediaKey, Path)), responses(
     (status = 200, description = "The file", content(("image/jpeg"), ("audio/mp4"), ("audio/webm"))),
     (status = 206, description = "The requested range", content(("image/jpeg"), ("audio/mp4"), ("audio/webm"))),
     (status = 304, description = "The cached copy is current"),
     (status = 404, body = ErrorBody, description = "`not_found`"),
-    (status = 416, description = "The range is outside the file"),
+    (status = 412, body = ErrorBody, description = "`precondition_failed`"),
+    (status = 416, body = ErrorBody, description = "`range_not_satisfiable`"),
 ))]
 #[get("/media/{key}")]
 async fn download_media(
@@ -118,7 +141,7 @@ async fn download_media(
         .disable_content_disposition()
         .into_response(&request);
     if response.status().is_client_error() {
-        return Ok(response);
+        return Ok(convert_file_error(&response));
     }
     let headers = response.headers_mut();
     headers.insert(

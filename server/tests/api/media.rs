@@ -67,6 +67,19 @@ async fn range_request_gets_206() {
 }
 
 #[actix_web::test]
+async fn range_outside_the_file_gets_a_coded_416() {
+    let (_server, cook) = start_with_cook().await;
+    let path = format!("/media/{}", cook.create_media(M4A_VOICE_NOTE).await);
+    let request = cook
+        .build_request(Method::GET, &path)
+        .header("range", "bytes=9999999-");
+
+    let reply = Reply::receive(request).await.unwrap();
+
+    reply.assert_error(416, "range_not_satisfiable");
+}
+
+#[actix_web::test]
 async fn other_content_gets_415_and_is_not_kept() {
     let (server, cook) = start_with_cook().await;
     let files: [&[u8]; 5] = [

@@ -35,6 +35,17 @@ async fn legal_pages_have_their_title_and_no_placeholder() {
 }
 
 #[actix_web::test]
+async fn unknown_legal_page_gets_404() {
+    let server = TestServer::start();
+
+    server
+        .client
+        .get("/legal/cookies")
+        .await
+        .assert_error(404, "not_found");
+}
+
+#[actix_web::test]
 async fn operator_name_is_escaped() {
     let server = TestServer::start_with(|settings, _| {
         settings.operator_name = "Salt & <b>Pepper</b>".into()

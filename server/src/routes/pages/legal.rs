@@ -41,7 +41,7 @@ struct Section {
 #[utoipa::path(tag = "pages", security(()), params(("name" = inline(DocumentName), Path)), responses(
     (status = 200, body = String, content_type = "text/html", description = "The page"),
 ))]
-#[get("/legal/{name}")]
+#[get("/legal/{name:terms|privacy|plaza-rules}")]
 pub async fn get_legal_page(
     context: Data<Context>,
     name: Path<DocumentName>,
