@@ -1,4 +1,10 @@
-use diesel::{dsl::exists, prelude::*};
+use diesel::{
+    dsl::exists,
+    prelude::*,
+    query_builder::{AstPass, QueryFragment, QueryId},
+    sql_types::Text,
+    sqlite::Sqlite,
+};
 
 use crate::{
     error::{ApiError, ApiResult, ErrorCode},
@@ -101,12 +107,27 @@ pub fn set_tracking_consent(
         .execute(connection)
 }
 
+/// A query type of its own is prepared once per connection; `diesel::update` is never cached.
+#[derive(QueryId)]
+struct IncrementRevision(KitchenId);
+
+impl QueryFragment<Sqlite> for IncrementRevision {
+    fn walk_ast<'b>(&'b self, mut output: AstPass<'_, 'b, Sqlite>) -> QueryResult<()> {
+        output.push_sql("UPDATE kitchens SET revision = revision + 1 WHERE id = ");
+        output.push_bind_param::<Text, _>(&self.0)
+    }
+}
+
+impl RunQueryDsl<SqliteConnection> for IncrementRevision {}
+
 /// Advances the kitchen's revision counter and returns the new value.
 pub fn allocate_revision(connection: &mut SqliteConnection, id: KitchenId) -> ApiResult<Revision> {
-    diesel::update(kitchens::table.find(id))
-        .set(kitchens::revision.eq(kitchens::revision + 1))
-        .returning(kitchens::revision)
-        .get_result(connection)
+    IncrementRevision(id).execute(connection)?;
+    // Faster than `RETURNING`, for which SQLite creates a temporary table.
+    kitchens::table
+        .find(id)
+        .select(kitchens::revision)
+        .first(connection)
         .optional()?
         .ok_or_else(create_deleted_error)
 }
