@@ -6,6 +6,7 @@ pub mod dishes;
 pub mod exports;
 pub mod kitchens;
 pub mod media;
+mod migrations;
 pub mod moderation;
 pub mod purchases;
 mod readers;
@@ -18,15 +19,14 @@ mod writer;
 
 use std::path::Path;
 
-use anyhow::{Context as _, anyhow};
+use anyhow::Context as _;
 use diesel::{connection::SimpleConnection, prelude::*};
-use diesel_migrations::{EmbeddedMigrations, MigrationHarness, embed_migrations};
 
 use crate::error::ApiResult;
+pub use migrations::migrate;
 use readers::Readers;
 use writer::Writer;
 
-const MIGRATIONS: EmbeddedMigrations = embed_migrations!();
 /// Of the read queue and of the write queue. A request that finds its queue full gets 503.
 const QUEUE_CAPACITY: usize = 1024;
 
@@ -40,11 +40,10 @@ impl Database {
     pub fn open(path: &Path) -> anyhow::Result<Self> {
         let mut write_connection = open_connection(path)?;
         migrate(&mut write_connection)?;
-        // Random ids scatter writes over index pages. A 16 MB cache keeps those pages, and a
-        // checkpoint every 8 MB of log writes each once; a longer log is truncated to 32 MB.
+        // Random ids scatter writes over index pages, which a 16 MB cache keeps. A log that a slow
+        // reader has let grow is truncated to 32 MB.
         write_connection.batch_execute(
             "PRAGMA cache_size = -16000;
-             PRAGMA wal_autocheckpoint = 2000;
              PRAGMA journal_size_limit = 32000000;",
         )?;
         Ok(Self {
@@ -85,14 +84,6 @@ pub fn open_connection(path: &Path) -> anyhow::Result<SqliteConnection> {
         .with_context(|| format!("cannot open database {}", path.display()))?;
     configure_connection(&mut connection)?;
     Ok(connection)
-}
-
-pub fn migrate(connection: &mut SqliteConnection) -> anyhow::Result<()> {
-    connection.batch_execute("PRAGMA journal_mode = WAL")?;
-    connection
-        .run_pending_migrations(MIGRATIONS)
-        .map_err(|error| anyhow!("migration failed: {error}"))?;
-    Ok(())
 }
 
 pub fn convert_path(path: &Path) -> anyhow::Result<&str> {

@@ -1,11 +1,16 @@
 use std::collections::HashSet;
 
-use diesel::{deserialize::FromSqlRow, expression::AsExpression, sql_types::Text};
+use diesel::{
+    deserialize::{self, FromSql, FromSqlRow},
+    expression::AsExpression,
+    serialize::{self, IsNull, Output, ToSql},
+    sql_types::Binary,
+    sqlite::{Sqlite, SqliteValue},
+};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 use super::{
-    columns::json_column,
     ids::{MediaKey, PinId},
     time::Timestamp,
     validation::normalize_text,
@@ -16,6 +21,7 @@ const MAX_PIN_COUNT: usize = 12;
 const MAX_LABEL_LENGTH: usize = 20;
 const MAX_NOTE_LENGTH: usize = 140;
 
+// Stored by field position: add a field last, with `#[serde(default)]`.
 #[derive(Clone, Debug, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Pin {
@@ -36,10 +42,22 @@ pub struct Pin {
 
 /// At most 12 pins, kept in the order sent.
 #[derive(Clone, Debug, Serialize, Deserialize, ToSchema, AsExpression, FromSqlRow)]
-#[diesel(sql_type = Text)]
+#[diesel(sql_type = Binary)]
 pub struct Pins(pub Vec<Pin>);
 
-json_column!(Pins);
+// MessagePack takes under half the bytes of JSON, and bytes written bound the rate of commits.
+impl ToSql<Binary, Sqlite> for Pins {
+    fn to_sql<'b>(&'b self, output: &mut Output<'b, '_, Sqlite>) -> serialize::Result {
+        output.set_value(rmp_serde::to_vec(self)?);
+        Ok(IsNull::No)
+    }
+}
+
+impl FromSql<Binary, Sqlite> for Pins {
+    fn from_sql(mut value: SqliteValue<'_, '_, '_>) -> deserialize::Result<Self> {
+        Ok(rmp_serde::from_slice(value.read_blob())?)
+    }
+}
 
 impl Pins {
     pub fn normalize(&mut self) -> ApiResult<()> {

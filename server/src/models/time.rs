@@ -56,8 +56,12 @@ impl Sub<Duration> for Timestamp {
 }
 
 impl Serialize for Timestamp {
-    /// Uses the format of JavaScript's `toISOString`, so a phone reads back the text that it sent.
+    /// JSON gets the format of JavaScript's `toISOString`, so a phone reads back the text that it
+    /// sent. A binary format gets Unix milliseconds.
     fn serialize<S: Serializer>(&self, serializer: S) -> Result<S::Ok, S::Error> {
+        if !serializer.is_human_readable() {
+            return serializer.serialize_i64(self.0);
+        }
         let instant = DateTime::from_timestamp_millis(self.0)
             .ok_or_else(|| ser::Error::custom(format!("timestamp {} is out of range", self.0)))?;
         serializer.serialize_str(&instant.to_rfc3339_opts(SecondsFormat::Millis, true))
@@ -66,6 +70,9 @@ impl Serialize for Timestamp {
 
 impl<'de> Deserialize<'de> for Timestamp {
     fn deserialize<D: Deserializer<'de>>(deserializer: D) -> Result<Self, D::Error> {
+        if !deserializer.is_human_readable() {
+            return i64::deserialize(deserializer).map(Self);
+        }
         let text = String::deserialize(deserializer)?;
         DateTime::parse_from_rfc3339(&text)
             .ok()

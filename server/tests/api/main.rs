@@ -38,6 +38,7 @@ mod remakes;
 mod sessions;
 mod sign_in;
 mod sync;
+mod upgrade;
 
 mod prelude {
     pub use futures_util::future::join_all;
