@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -21,7 +22,7 @@ import { useKitchen } from './useKitchen';
 
 const SORT_ORDER_KEY = ['dishSortOrder'];
 
-/** While another filter loads, the previous result stays in `data`. */
+/** Loads only on a focused screen. While another filter loads, `data` keeps the previous result. */
 export function useDishList(filter: DishFilter): UseInfiniteQueryResult<DishSummary[]> {
   const kitchen = useKitchen();
   return useInfiniteQuery({
@@ -31,6 +32,7 @@ export function useDishList(filter: DishFilter): UseInfiniteQueryResult<DishSumm
     getNextPageParam: (page, pages) => (page.length === DISH_PAGE_SIZE ? pages.length : null),
     select: data => data.pages.flat(),
     placeholderData: keepPreviousData,
+    enabled: useIsFocused(),
   });
 }
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -55,6 +56,8 @@ export function useRemakeList(searchText: string): RemakeList {
     select: selectWindow,
     placeholderData: keepPreviousData,
     gcTime: 0,
+    // While another screen covers the list, edits only mark it stale; it reloads once, on return.
+    enabled: useIsFocused(),
   });
   const olderCursor = query.isPlaceholderData ? null : (query.data?.olderCursor ?? null);
 

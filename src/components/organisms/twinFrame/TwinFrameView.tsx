@@ -9,9 +9,9 @@ import { PillButton } from '@components/atomic/PillButton';
 import { SegmentedControl } from '@components/molecules/SegmentedControl';
 import type { Comparison } from '@domain/entities';
 import { filterPinsInCrop } from '@domain/pins';
+import { useDishOverview } from '@hooks/useDish';
 import { useGhostPins } from '@hooks/useGhostPins';
 import { useMeasuredSize } from '@hooks/useMeasuredSize';
-import { useDishAttempts } from '@hooks/useRemake';
 import { layout } from '@styles/layout';
 import { GUTTER, SPACING } from '@styles/metrics';
 
@@ -37,13 +37,13 @@ export function TwinFrameView({ comparison }: TwinFrameViewProps): ReactElement 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const ghosts = useGhostPins(comparison);
-  const attempts = useDishAttempts(dish.id).data;
+  const dishOverview = useDishOverview(dish.id).data;
   const [viewSize, handleLayout] = useMeasuredSize();
   const [mode, setMode] = useState<ComparisonMode>('sideBySide');
   const [showsHeightGuide, setShowsHeightGuide] = useState(false);
   const [showsReferenceStrip, setShowsReferenceStrip] = useState(false);
 
-  const hasOtherAttempts = attempts?.length !== 1;
+  const hasOtherAttempts = dishOverview?.remakeCount !== 1;
   const hiddenPinCount =
     remake.pins.length - filterPinsInCrop(remake.pins, remake, remake.crop).length;
   const reservedHeight = showsReferenceStrip ? FILMSTRIP_HEIGHT : TOOL_ROW_HEIGHT;
