@@ -81,7 +81,7 @@ export async function fillSampleKitchen(services: AppServices): Promise<void> {
   if (!kitchen) throw new Error('fillSampleKitchen requires a signed-in kitchen');
 
   // Another phone may have filled this kitchen already.
-  await kitchen.sync.synchronize();
+  await kitchen.sync.runSync();
   const dishes = await loadDishPage(kitchen, { searchText: '', sortOrder: 'name' }, 0);
   if (dishes.length > 0) return;
 

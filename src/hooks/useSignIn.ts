@@ -29,7 +29,7 @@ export function useSendSignInMail(): UseMutationResult<void, Error, string> {
   const { adapters, signInLinks } = useServices();
   return useMutation({
     mutationFn: (email: string) => requestSignInMail(adapters, email),
-    onMutate: () => signInLinks.dismiss(),
+    onMutate: () => signInLinks.dismissLink(),
     meta: INLINE_ERROR,
   });
 }

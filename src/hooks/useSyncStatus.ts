@@ -66,7 +66,7 @@ export function useBackupSummary(): UseQueryResult<BackupSummary> {
   });
 }
 
-export function useSynchronize(): UseMutationResult<void, Error, void> {
+export function useRunSync(): UseMutationResult<void, Error, void> {
   const { sync } = useKitchen();
-  return useMutation({ mutationFn: () => sync.synchronize() });
+  return useMutation({ mutationFn: () => sync.runSync() });
 }

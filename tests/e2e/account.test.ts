@@ -52,11 +52,11 @@ describe('the week board', () => {
 
   it('lists the remakes of a day that has several', async () => {
     const { page, server, signIn } = await openPhone();
-    const { kitchen, email, synchronize } = await openSyncPhone(server);
+    const { kitchen, email, runSync } = await openSyncPhone(server);
     const cookedOn = toCalendarDate(new Date());
     const { dishId } = await addRemakeWithPhoto(kitchen, { cookedOn });
     await addRemakeWithPhoto(kitchen, { dishId, cookedOn });
-    await synchronize();
+    await runSync();
     await signIn(email);
     await page.getByRole('tab', { name: 'Me', exact: true }).click();
 

@@ -48,7 +48,7 @@ it('says "Not enough coins" for a Week board sheet and keeps a balance of 8', as
   const { page } = phone;
   const { kitchen, email } = await createTestPhone({ server: phone.server });
   await addDishWithRemakes(kitchen, 'Margherita', [{ cookedOn: toCalendarDate(new Date()) }]);
-  await kitchen.sync.synchronize();
+  await kitchen.sync.runSync();
   await completeSpends(kitchen, ['remakeSheet', ...Array(4).fill('weekBoard')]);
   await phone.signIn(email);
   await page.getByRole('tab', { name: 'Me' }).click();

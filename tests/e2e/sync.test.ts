@@ -65,7 +65,7 @@ async function openPhonesWithRemake() {
   const phone = await openPhone();
   const other = await openSyncPhone(phone.server);
   const remake = await addRemakeWithPhoto(other.kitchen, { methodNote: 'Bake for 8 minutes' });
-  await other.synchronize();
+  await other.runSync();
   await phone.signIn(other.email);
   await waitForBackupStatus(phone.page, 'Up to date');
   return { phone, page: phone.page, other, remake };
@@ -124,7 +124,7 @@ it('shows both versions of a note and keeps the chosen one on both phones', asyn
   await openRemake(page, 'Margherita', 1);
   await editMethodNote(page, 'Bake for 9 minutes');
   await editRemake(other.kitchen, remake.id, { methodNote: 'Bake for 6 minutes' });
-  await other.synchronize();
+  await other.runSync();
   await phone.setSwitches({ isOffline: false });
 
   const dialog = page.getByRole('dialog', { name: 'Which method note?' });
@@ -134,7 +134,7 @@ it('shows both versions of a note and keeps the chosen one on both phones', asyn
 
   await dialog.waitFor({ state: 'hidden' });
   await waitUntil(async () => {
-    await other.synchronize();
+    await other.runSync();
     return (await getRemake(other.kitchen, remake.id)).methodNote === 'Bake for 9 minutes';
   });
 });
@@ -160,7 +160,7 @@ it('says that a remake was kept when its dish was deleted on another phone', asy
   await getButton(page, /^Margherita/).click();
   await logRemake(phone, getSamplePhotoPath('margherita-2'));
   await deleteDish(other.kitchen, remake.dishId);
-  await other.synchronize();
+  await other.runSync();
   await phone.setSwitches({ isOffline: false });
 
   await page.getByRole('dialog', { name: 'Your remakes are safe' }).waitFor();
@@ -174,7 +174,7 @@ it('shows the progress of a restore on the Backup screen', async () => {
   const { page } = phone;
   const other = await openSyncPhone(phone.server);
   await addRemakeWithPhoto(other.kitchen);
-  await other.synchronize();
+  await other.runSync();
   let allowDownloads = () => {};
   const downloadsAllowed = new Promise<void>(resolve => (allowDownloads = resolve));
   await page.route('**/media/*', route => downloadsAllowed.then(() => route.continue()));

@@ -51,12 +51,12 @@ function holdMediaDownloads({ adapters: { network } }) {
 it('publishes a composite whose photos are first downloaded from another phone’s backup', async () => {
   const firstPhone = await createTestPhone({ server });
   const { remakeId } = await addDishWithRemakes(firstPhone.kitchen, 'Rye');
-  await firstPhone.kitchen.sync.synchronize();
+  await firstPhone.kitchen.sync.runSync();
   const phone = await launchTestPhone({ server });
   const releaseDownloads = holdMediaDownloads(phone);
   await phone.services.session.signInWithToken(await server.createSignInToken(firstPhone.email));
   const { kitchen } = phone;
-  await kitchen.sync.synchronize();
+  await kitchen.sync.runSync();
   const comparison = await loadComparison(kitchen, remakeId);
 
   const rendering = renderCompositeJpeg(kitchen, comparison, PLAZA_COMPOSITE_OPTIONS);
@@ -138,11 +138,11 @@ it('keeps a post when its remake is deleted', async () => {
   const { kitchen } = await createTestPhone({ server });
   const post = await createPost(kitchen);
   await publishPost(kitchen, post);
-  await kitchen.sync.synchronize();
+  await kitchen.sync.runSync();
 
   await deleteRemake(kitchen, post.comparison.remake.id);
   await confirmRemakeDeletion(kitchen, post.comparison.remake.id);
-  await kitchen.sync.synchronize();
+  await kitchen.sync.runSync();
 
   expect(await listOwnSnapshots(kitchen)).toHaveLength(1);
 });

@@ -98,7 +98,7 @@ describe('a sign-in link for another account', () => {
   it('leaves the current session open when declined', async () => {
     const { phone } = await openLinkForOtherAccount();
 
-    phone.services.signInLinks.dismiss();
+    phone.services.signInLinks.dismissLink();
 
     expect(getEmail(phone)).toBe(phone.email);
   });

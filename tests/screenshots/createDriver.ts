@@ -87,7 +87,7 @@ export function createDriver(phone: Phone, isSignedIn: boolean) {
       await server.setFault('none');
       await phone.setSwitches(DEFAULT_SWITCHES);
       await setReadFault(null);
-      await page.evaluate(() => window.previewTools.services.signInLinks.dismiss());
+      await page.evaluate(() => window.previewTools.services.signInLinks.dismissLink());
       await restartApp();
     },
   };

@@ -56,7 +56,7 @@ async function addLongRemake(
 
 /** Uploads a dish with two remakes and a Plaza post, every text at its limit. Returns the address. */
 export async function seedLongTextKitchen(server: TestServer) {
-  const { kitchen, synchronize } = await openSyncPhone(server, LONG_EMAIL);
+  const { kitchen, runSync } = await openSyncPhone(server, LONG_EMAIL);
   // One unbroken word of the widest letter.
   await addDish(kitchen, 'W'.repeat(TEXT_LIMITS.dishName));
   const dish = await addDish(
@@ -65,7 +65,7 @@ export async function seedLongTextKitchen(server: TestServer) {
   );
   const reference = await addLongRemake(kitchen, dish.id, 1, null);
   const remake = await addLongRemake(kitchen, dish.id, 2, reference.id);
-  await synchronize();
+  await runSync();
 
   const comparison = await loadComparison(kitchen, remake.id);
   await publishPost(kitchen, {

@@ -32,7 +32,7 @@ export function replyWithError(status: number, code: string): Interceptor {
 
 export type SyncPhone = Awaited<ReturnType<typeof openSyncPhone>>;
 
-/** A signed-in phone that syncs only on `synchronize()`, so that a test decides the order of events. */
+/** A signed-in phone that syncs only on `runSync()`, so that a test decides the order of events. */
 export async function openSyncPhone(server: TestServer, email = createUniqueEmail()) {
   const adapters = await createTestAdapters({}, { apiUrl: server.url });
   const token = await server.createSignInToken(email);
@@ -55,7 +55,7 @@ export async function openSyncPhone(server: TestServer, email = createUniqueEmai
     kitchen: await openKitchen(account),
     /** The requests so far. */
     routes: [] as string[],
-    synchronize: () => phone.kitchen.sync.synchronize(),
+    runSync: () => phone.kitchen.sync.runSync(),
     getStatus: () => phone.kitchen.sync.statusStore.getState(),
     /** Applies `interceptor` to the routes that start with `routePrefix`, until the next call. */
     intercept(routePrefix: string, interceptor: Interceptor) {
@@ -79,8 +79,8 @@ export async function openSyncPhone(server: TestServer, email = createUniqueEmai
   return phone;
 }
 
-export async function synchronizeInTurn(...phones: SyncPhone[]) {
-  for (const phone of phones) await phone.synchronize();
+export async function syncPhonesInTurn(...phones: SyncPhone[]) {
+  for (const phone of phones) await phone.runSync();
 }
 
 /** Two phones of one kitchen that both hold `remake`. */
@@ -88,7 +88,7 @@ export async function openSyncedPhones(server: TestServer) {
   const first = await openSyncPhone(server);
   const second = await openSyncPhone(server, first.email);
   const remake = await addRemakeWithPhoto(first.kitchen, { methodNote: 'Bake for 8 minutes' });
-  await synchronizeInTurn(first, second);
+  await syncPhonesInTurn(first, second);
   return { first, second, remake };
 }
 

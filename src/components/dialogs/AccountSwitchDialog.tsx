@@ -15,7 +15,7 @@ export function AccountSwitchDialog(): ReactElement | null {
   const kitchen = useKitchen();
   const { link, actions } = useSignInLink();
   const switchAccount = useSwitchAccount();
-  const dismissLink = () => actions.dismiss();
+  const dismissLink = () => actions.dismissLink();
 
   if (link.status === 'failed') {
     return (

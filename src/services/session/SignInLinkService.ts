@@ -18,7 +18,7 @@ export interface SignInLinkService {
   redeemToken(token: string): Promise<void>;
   /** Accepts the `otherAccount` state's link. */
   switchAccount(): Promise<void>;
-  dismiss(): void;
+  dismissLink(): void;
 }
 
 export function createSignInLinkService(
@@ -53,7 +53,7 @@ export function createSignInLinkService(
     }
   }
 
-  function dismiss(): void {
+  function dismissLink(): void {
     const state = store.getState();
     if (state.status === 'otherAccount') {
       void revokeCredentials(adapters, state.credentials);
@@ -64,14 +64,14 @@ export function createSignInLinkService(
   async function handleUrl(url: string | null): Promise<void> {
     const token = new URLSearchParams(url?.split('?')[1]).get('token');
     if (token && store.getState().status !== 'verifying') {
-      dismiss();
+      dismissLink();
       await redeemToken(token);
     }
   }
 
   function dismissFailureIfSignedIn(): void {
     if (store.getState().status === 'failed' && session.store.getState().kitchen) {
-      dismiss();
+      dismissLink();
     }
   }
 
@@ -93,7 +93,7 @@ export function createSignInLinkService(
     store,
     redeemToken,
     switchAccount,
-    dismiss,
+    dismissLink,
     listen() {
       handleLaunchUrl().catch(adapters.crashReporter.captureError);
       const subscriptions = [

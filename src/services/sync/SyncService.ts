@@ -19,7 +19,7 @@ export interface SyncService {
   /** Resolves when the file is on this phone; rejects with `photo_unavailable` when it cannot be. */
   downloadMediaFile(fileName: string): Promise<void>;
   /** Pulls and uploads now, failed records included. Never rejects: `statusStore` has the result. */
-  synchronize(): Promise<void>;
+  runSync(): Promise<void>;
   /** From now on, syncs after each edit, hint, reconnection and return to the foreground. */
   start(): void;
   /** Abandons the open requests, and resolves when sync no longer uses the database or the files. */
@@ -37,9 +37,9 @@ export async function createSyncService(
   const status = await createStatusTracker(kitchen);
   const downloader = await createMediaDownloader(kitchen, signal);
   const passes = createPassScheduler(runTrackedPass);
-  const retryTimer = createRetryTimer(RETRY_DELAYS_MS, () => void synchronize());
+  const retryTimer = createRetryTimer(RETRY_DELAYS_MS, () => void runSync());
   const liveUpdates = createLiveUpdates(kitchen, {
-    onConnect: () => void synchronize(),
+    onConnect: () => void runSync(),
     onLogHint: () => passes.runSoon(),
   });
   const context: SyncContext = {
@@ -74,13 +74,13 @@ export async function createSyncService(
     downloader.resumeDownloads();
   }
 
-  function synchronize(): Promise<void> {
+  function runSync(): Promise<void> {
     return passes.runNow({ isRetry: true });
   }
 
   function reconnectAndSync(): void {
-    liveUpdates.connect();
-    void synchronize();
+    liveUpdates.reopenSocket();
+    void runSync();
   }
 
   function handleLocalEdit(): void {
@@ -92,7 +92,7 @@ export async function createSyncService(
     statusStore: status.store,
     mediaStore: downloader.store,
     downloadMediaFile: fileName => downloader.requestFile(fileName),
-    synchronize,
+    runSync,
 
     start() {
       subscriptions = [
@@ -110,7 +110,7 @@ export async function createSyncService(
     async stop() {
       abortController.abort();
       subscriptions.forEach(unsubscribe => unsubscribe());
-      liveUpdates.disconnect();
+      liveUpdates.closeSocket();
       await Promise.all([mediaCleanup, passes.drain(), downloader.drain()]);
       retryTimer.reset();
       status.cancelRefresh();

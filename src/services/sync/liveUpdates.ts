@@ -13,8 +13,8 @@ interface LiveUpdateListeners {
 
 export interface LiveUpdates {
   /** Replaces the socket, which a suspension or a change of network may have broken silently. */
-  connect(): void;
-  disconnect(): void;
+  reopenSocket(): void;
+  closeSocket(): void;
 }
 
 /** Listens to the server's hints. They only make sync sooner; nothing depends on them. */
@@ -57,7 +57,7 @@ export function createLiveUpdates(
     currentSocket = socket;
   }
 
-  function disconnect(): void {
+  function closeSocket(): void {
     const socket = currentSocket;
     currentSocket = null;
     socket?.close();
@@ -65,9 +65,9 @@ export function createLiveUpdates(
   }
 
   return {
-    disconnect,
-    connect() {
-      disconnect();
+    closeSocket,
+    reopenSocket() {
+      closeSocket();
       openSocket();
     },
   };

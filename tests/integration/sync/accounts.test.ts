@@ -18,19 +18,19 @@ const getSession = (phone: TestPhone) => phone.services.session.store.getState()
 
 async function signInAndSync(phone: TestPhone, email: string) {
   await phone.services.session.signInWithToken(await server.createSignInToken(email));
-  await phone.kitchen.sync.synchronize();
+  await phone.kitchen.sync.runSync();
 }
 
 async function listServerRemakes(email: string) {
   const phone = await openSyncPhone(server, email);
-  await phone.synchronize();
+  await phone.runSync();
   return listRemakes(phone.kitchen);
 }
 
 describe('unsynced remakes after a 401', () => {
   async function expireSessionWithUnsyncedRemake() {
     const phone = await createTestPhone({ server });
-    await phone.kitchen.sync.synchronize();
+    await phone.kitchen.sync.runSync();
     phone.device.setSwitches({ isOffline: true });
     const remake = await addRemakeWithPhoto(phone.kitchen);
     await server.setFault('unauthorized');
@@ -71,7 +71,7 @@ it('signs out during a hanging upload, and keeps the remake for the next sign-in
 it('clears a phone when the account is deleted on another', async () => {
   const phone = await createTestPhone({ server });
   await addRemakeWithPhoto(phone.kitchen);
-  await phone.kitchen.sync.synchronize();
+  await phone.kitchen.sync.runSync();
   const other = await openSyncPhone(server, phone.email);
   await unwrapResponse(other.kitchen.api.DELETE('/account'));
   const { databases, files, secrets } = phone.device.storage;

@@ -7,7 +7,7 @@ import {
   hashMediaFile,
   openSyncedPhones,
   readLog,
-  synchronizeInTurn,
+  syncPhonesInTurn,
 } from '../../support/syncPhone';
 
 let server: TestServer;
@@ -21,7 +21,7 @@ async function createTextConflict() {
   const { first, second, remake } = phones;
   await editRemake(first.kitchen, remake.id, { methodNote: 'First' });
   await editRemake(second.kitchen, remake.id, { methodNote: 'Second' });
-  await synchronizeInTurn(first, second, first);
+  await syncPhonesInTurn(first, second, first);
   return phones;
 }
 
@@ -29,7 +29,7 @@ it('merges a pulled change into an unsynced remake', async () => {
   const { first, second, remake } = await openSyncedPhones(server);
   await editRemake(first.kitchen, remake.id, { pantryNote: 'Rye' });
   const pin = await addPin(second.kitchen, remake.id);
-  await synchronizeInTurn(first, second, first);
+  await syncPhonesInTurn(first, second, first);
   expect(await getRemake(first.kitchen, remake.id)).toMatchObject({
     pantryNote: 'Rye',
     pins: [pin],
@@ -40,8 +40,8 @@ it('merges within one pass when another phone writes between the pull and the up
   const { first, second, remake } = await openSyncedPhones(server);
   await editRemake(first.kitchen, remake.id, { pantryNote: 'Rye' });
   await editRemake(second.kitchen, remake.id, { vsLastNote: 'Taller' });
-  second.interceptOnce('PUT /remakes', (_route, send) => first.synchronize().then(send));
-  await second.synchronize();
+  second.interceptOnce('PUT /remakes', (_route, send) => first.runSync().then(send));
+  await second.runSync();
   expect(await getRemake(second.kitchen, remake.id)).toMatchObject({
     pantryNote: 'Rye',
     vsLastNote: 'Taller',
@@ -71,7 +71,7 @@ it.each([
   const { first, second, remake } = await createTextConflict();
   const [record] = await loadConflictingRecords(second.kitchen);
   await record.resolve({ methodNote: choice });
-  await synchronizeInTurn(second, first);
+  await syncPhonesInTurn(second, first);
   expect((await getRemake(first.kitchen, remake.id)).methodNote).toBe(expectedNote);
   expect(await readLog(second.kitchen)).toEqual(await readLog(first.kitchen));
 });
@@ -80,7 +80,7 @@ it('ignores a choice when a newer version has arrived since it was shown', async
   const { first, second, remake } = await createTextConflict();
   const [shownRecord] = await loadConflictingRecords(second.kitchen);
   await editRemake(first.kitchen, remake.id, { methodNote: 'Third' });
-  await synchronizeInTurn(first, second);
+  await syncPhonesInTurn(first, second);
   await shownRecord.resolve({ methodNote: 'local' });
   const [record] = await loadConflictingRecords(second.kitchen);
   expect(record.listConflicts({})).toMatchObject([{ remote: 'Third' }]);
@@ -89,7 +89,7 @@ it('ignores a choice when a newer version has arrived since it was shown', async
 it('drops a conflict when an edit makes the texts equal', async () => {
   const { second, remake } = await createTextConflict();
   await editRemake(second.kitchen, remake.id, { methodNote: 'First' });
-  await second.synchronize();
+  await second.runSync();
   expect(second.getStatus()).toMatchObject({ conflictCount: 0, unsyncedCount: 0 });
 });
 
@@ -97,7 +97,7 @@ it('asks about a dish that both phones renamed', async () => {
   const { first, second, remake } = await openSyncedPhones(server);
   await updateDish(first.kitchen, remake.dishId, { name: 'Marinara' });
   await updateDish(second.kitchen, remake.dishId, { name: 'Bianca' });
-  await synchronizeInTurn(first, second);
+  await syncPhonesInTurn(first, second);
   const [record] = await loadConflictingRecords(second.kitchen);
   await record.resolve({ name: 'remote' });
   expect((await loadDish(second.kitchen, remake.dishId))?.name).toBe('Marinara');
@@ -108,7 +108,7 @@ it('keeps the other phone’s photo available across a clean-up while its confli
   const photo = await importTestPhoto(first.kitchen);
   await editRemake(first.kitchen, remake.id, { photo });
   await addPin(second.kitchen, remake.id);
-  await synchronizeInTurn(first, second);
+  await syncPhonesInTurn(first, second);
   const [record] = await loadConflictingRecords(second.kitchen);
   const [conflict] = record.listConflicts({});
   if (conflict.type !== 'photo') throw new Error(`unexpected conflict type ${conflict.type}`);

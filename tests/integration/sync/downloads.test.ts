@@ -33,7 +33,7 @@ beforeAll(async () => {
       await addPin(phone.kitchen, id, { voiceFileName: await importTestVoiceNote(phone.kitchen) });
     }
   }
-  await phone.synchronize();
+  await phone.runSync();
   email = phone.email;
 });
 
@@ -43,14 +43,14 @@ const waitForDownloads = (phone: SyncPhone) => waitUntil(() => !getDownloads(pho
 it('shows a new phone its rows before any file has arrived', async () => {
   const phone = await openSyncPhone(server, email);
   phone.intercept('GET /media', neverReply);
-  await phone.synchronize();
+  await phone.runSync();
   expect(await listRemakes(phone.kitchen)).toHaveLength(REMAKE_COUNT);
   expect(getDownloads(phone)).toMatchObject({ missingCount: FILE_COUNT, downloadedCount: 0 });
 });
 
 it('downloads every thumbnail before the photos and voice notes', async () => {
   const phone = await openSyncPhone(server, email);
-  await phone.synchronize();
+  await phone.runSync();
   await waitForDownloads(phone);
   const thumbnailRoutes = (await listRemakes(phone.kitchen)).map(
     ({ photo }) => `GET /media/${photo.thumbnailFileName.replace('.jpg', '')}`
@@ -62,10 +62,10 @@ it('downloads every thumbnail before the photos and voice notes', async () => {
 it('continues the downloads after a restart', async () => {
   const phone = await openSyncPhone(server, email);
   phone.intercept('GET /media', neverReply);
-  await phone.synchronize();
+  await phone.runSync();
   await phone.restart();
   phone.stopIntercepting();
-  await phone.synchronize();
+  await phone.runSync();
   await waitForDownloads(phone);
   expect(phone.device.storage.files.size).toBe(FILE_COUNT);
 });
@@ -73,7 +73,7 @@ it('continues the downloads after a restart', async () => {
 it('downloads the other files when one fails', async () => {
   const phone = await openSyncPhone(server, email);
   phone.interceptOnce('GET /media', replyWithError(500, 'internal_error'));
-  await phone.synchronize();
+  await phone.runSync();
   await waitUntil(() => getDownloads(phone).missingCount === 1);
   expect(getDownloads(phone).errorCode).toBe('internal_error');
 });
@@ -81,11 +81,11 @@ it('downloads the other files when one fails', async () => {
 it('reports a full disk, and finishes at a launch with free space', async () => {
   const phone = await openSyncPhone(server, email);
   phone.device.setSwitches({ isStorageFull: true });
-  await phone.synchronize();
+  await phone.runSync();
   await waitUntil(() => getDownloads(phone).errorCode === 'storage_full');
   await phone.restart();
   phone.device.setSwitches({ isStorageFull: false });
-  await phone.synchronize();
+  await phone.runSync();
   await waitForDownloads(phone);
   expect(getDownloads(phone).errorCode).toBeNull();
 });
@@ -93,7 +93,7 @@ it('reports a full disk, and finishes at a launch with free space', async () => 
 it('rejects the request for a file that cannot be downloaded', async () => {
   const phone = await openSyncPhone(server, email);
   phone.intercept('GET /media', dropRequest);
-  await phone.synchronize();
+  await phone.runSync();
   const [{ photo }] = await listRemakes(phone.kitchen);
   await expect(phone.kitchen.sync.downloadMediaFile(photo.fileName)).rejects.toMatchObject({
     code: 'photo_unavailable',
@@ -102,7 +102,7 @@ it('rejects the request for a file that cannot be downloaded', async () => {
 
 it('downloads a requested file again when it has disappeared from the phone', async () => {
   const phone = await openSyncPhone(server, email);
-  await phone.synchronize();
+  await phone.runSync();
   await waitForDownloads(phone);
   const { kitchen } = phone;
   const [{ photo }] = await listRemakes(kitchen);
@@ -123,7 +123,7 @@ describe('a kitchen of more than one page', () => {
     phone.intercept('GET /media', neverReply);
     const listener = jest.fn();
     phone.kitchen.changes.subscribe(listener);
-    await phone.synchronize();
+    await phone.runSync();
     return { phone, listener };
   }
 
@@ -153,11 +153,11 @@ describe('a kitchen of more than one page', () => {
     const [edited, deleted] = await listRemakes(otherPhone.kitchen);
     await addPin(otherPhone.kitchen, edited.id);
     await deleteRemakePermanently(otherPhone.kitchen, deleted.id);
-    await otherPhone.synchronize();
+    await otherPhone.runSync();
 
     await phone.restart();
     await addPin(phone.kitchen, edited.id);
-    await phone.synchronize();
+    await phone.runSync();
 
     const scans = [...planSteps].filter(step =>
       /^SCAN (dishes|remakes|pins|sync_entries|remote_files|tombstones)\b/.test(step)

@@ -26,7 +26,7 @@ async function startFailingPhone() {
   await addDish(phone.kitchen);
   phone.intercept('', dropRequest);
   phone.kitchen.sync.start();
-  await phone.synchronize();
+  await phone.runSync();
   return phone;
 }
 
@@ -102,7 +102,7 @@ it('receives another phone’s edit through a hint', async () => {
   const phone = await startListeningPhone();
   const other = await openSyncPhone(server, phone.email);
   const dish = await addDish(other.kitchen);
-  await other.synchronize();
+  await other.runSync();
   await waitUntil(async () => (await listDishes(phone.kitchen)).length > 0);
   expect(await listDishes(phone.kitchen)).toEqual([dish]);
 });
@@ -124,7 +124,7 @@ it('reconnects its socket after the server restarts', async () => {
   server = await startTestServer(server);
   const other = await openSyncPhone(server, phone.email);
   const dish = await addDish(other.kitchen);
-  await other.synchronize();
+  await other.runSync();
   await waitUntil(async () => (await listDishes(phone.kitchen)).length > 0);
   expect(await listDishes(phone.kitchen)).toEqual([dish]);
 });

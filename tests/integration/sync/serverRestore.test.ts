@@ -13,7 +13,7 @@ import {
   openSyncedPhones,
   openSyncPhone,
   readLog,
-  synchronizeInTurn,
+  syncPhonesInTurn,
 } from '../../support/syncPhone';
 
 /** Two synced phones, and a server whose backup holds their one remake. */
@@ -36,7 +36,7 @@ async function backUpKitchen() {
     },
     async readServerLog() {
       const newPhone = await openSyncPhone(server, phones.first.email);
-      await newPhone.synchronize();
+      await newPhone.runSync();
       return readLog(newPhone.kitchen);
     },
   };
@@ -46,11 +46,11 @@ it('uploads again the dishes, remakes, edits and photos that a restored server l
   const { first, remake, restoreBackup, readServerLog } = await backUpKitchen();
   await editRemake(first.kitchen, remake.id, { methodNote: 'After the backup' });
   await addRemakeWithPhoto(first.kitchen);
-  await first.synchronize();
+  await first.runSync();
   const expectedLog = await readLog(first.kitchen);
 
   await restoreBackup();
-  await first.synchronize();
+  await first.runSync();
 
   expect(await readLog(first.kitchen)).toEqual(expectedLog);
   expect(await readServerLog()).toEqual(expectedLog);
@@ -60,7 +60,7 @@ it('uploads nothing that the backup holds', async () => {
   const { first, restoreBackup } = await backUpKitchen();
   await restoreBackup();
   first.routes.length = 0;
-  await first.synchronize();
+  await first.runSync();
   expect(new Set(first.routes)).toEqual(new Set(['GET /sync']));
   expect(first.getStatus()).toMatchObject({ unsyncedCount: 0, errorCode: null });
 });
@@ -68,33 +68,33 @@ it('uploads nothing that the backup holds', async () => {
 it('deletes again a dish that was deleted after the backup', async () => {
   const { first, remake, restoreBackup, readServerLog } = await backUpKitchen();
   await deleteDish(first.kitchen, remake.dishId);
-  await first.synchronize();
+  await first.runSync();
   await restoreBackup();
-  await first.synchronize();
+  await first.runSync();
   expect(await readServerLog()).toEqual({ dishes: [], remakes: [] });
 });
 
 it('continues after a restart in the middle of the new epoch’s first pull', async () => {
   const { first, remake, restoreBackup, readServerLog } = await backUpKitchen();
   await editRemake(first.kitchen, remake.id, { methodNote: 'After the backup' });
-  await first.synchronize();
+  await first.runSync();
   await restoreBackup();
   first.interceptOnce('GET /sync', (_route, send) => {
     first.interceptOnce('GET /sync', dropRequest);
     return send();
   });
-  await first.synchronize();
+  await first.runSync();
   await first.restart();
-  await first.synchronize();
+  await first.runSync();
   expect((await readServerLog()).remakes).toMatchObject([{ methodNote: 'After the backup' }]);
 });
 
 it('asks nothing when two phones hold the same lost remake', async () => {
   const { first, second, restoreBackup } = await backUpKitchen();
   await addRemakeWithPhoto(first.kitchen);
-  await synchronizeInTurn(first, second);
+  await syncPhonesInTurn(first, second);
   await restoreBackup();
-  await synchronizeInTurn(first, second, first);
+  await syncPhonesInTurn(first, second, first);
   expect(await listRemakes(second.kitchen)).toHaveLength(2);
   expect(await readLog(second.kitchen)).toEqual(await readLog(first.kitchen));
 });
@@ -103,17 +103,17 @@ it('takes an edit made after the restore on a version that the backup holds', as
   const { first, second, remake, restoreBackup } = await backUpKitchen();
   await restoreBackup();
   await editRemake(second.kitchen, remake.id, { methodNote: 'After the restore' });
-  await synchronizeInTurn(second, first);
+  await syncPhonesInTurn(second, first);
   expect((await getRemake(first.kitchen, remake.id)).methodNote).toBe('After the restore');
 });
 
 it('asks before a version written after the restore replaces text that the server lost', async () => {
   const { first, second, remake, restoreBackup } = await backUpKitchen();
   await editRemake(first.kitchen, remake.id, { methodNote: 'Lost with the restore' });
-  await first.synchronize();
+  await first.runSync();
   await restoreBackup();
   await editRemake(second.kitchen, remake.id, { cookedOn: '2027-01-01' });
-  await synchronizeInTurn(second, first);
+  await syncPhonesInTurn(second, first);
   const [record] = await loadConflictingRecords(first.kitchen);
   expect(record.listConflicts({})).toMatchObject([{ local: 'Lost with the restore' }]);
 });

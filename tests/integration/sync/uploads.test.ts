@@ -22,7 +22,7 @@ import {
   openSyncPhone,
   readLog,
   replyWithError,
-  synchronizeInTurn,
+  syncPhonesInTurn,
 } from '../../support/syncPhone';
 import { waitUntil } from '../../support/waitUntil';
 
@@ -53,7 +53,7 @@ it('gives a second phone every field, photo and voice note', async () => {
   });
   const expectedRemake = { ...(await getRemake(kitchen, id)), syncState: 'synced' };
 
-  await synchronizeInTurn(first, second);
+  await syncPhonesInTurn(first, second);
 
   expect(await getRemake(kitchen, id)).toEqual(expectedRemake);
   expect(await readLog(second.kitchen)).toEqual(await readLog(kitchen));
@@ -62,7 +62,7 @@ it('gives a second phone every field, photo and voice note', async () => {
 it('uploads a dish, then a remake’s media, then the remake', async () => {
   const phone = await openSyncPhone(server);
   const remake = await addRemakeWithPhoto(phone.kitchen);
-  await phone.synchronize();
+  await phone.runSync();
   expect(phone.routes).toEqual([
     'GET /sync',
     `PUT /dishes/${remake.dishId}`,
@@ -76,7 +76,7 @@ it('sends only the edited remake, without its media', async () => {
   const { first, remake } = await openSyncedPhones(server);
   await editRemake(first.kitchen, remake.id, { vsLastNote: 'Darker' });
   first.routes.length = 0;
-  await first.synchronize();
+  await first.runSync();
   expect(first.routes).toEqual(['GET /sync', `PUT /remakes/${remake.id}`]);
 });
 
@@ -87,7 +87,7 @@ it('moves a remake through the states local, syncing and synced', async () => {
   const recordState = async () => void states.push((await getRemake(phone.kitchen, id)).syncState);
   phone.intercept('PUT /remakes', (_route, send) => recordState().then(send));
   await recordState();
-  await phone.synchronize();
+  await phone.runSync();
   await recordState();
   expect(states).toEqual(['local', 'syncing', 'synced']);
 });
@@ -99,7 +99,7 @@ it('keeps an edit made while its remake uploads', async () => {
     await editRemake(first.kitchen, remake.id, { methodNote: 'During' });
     return send();
   });
-  await synchronizeInTurn(first, first, second);
+  await syncPhonesInTurn(first, first, second);
   expect((await getRemake(second.kitchen, remake.id)).methodNote).toBe('During');
 });
 
@@ -108,7 +108,7 @@ it('does not tell the screens about the upload and return of its own edit', asyn
   await editRemake(first.kitchen, remake.id, { methodNote: 'Bake longer' });
   const listener = jest.fn();
   first.kitchen.changes.subscribe(listener);
-  await synchronizeInTurn(first, first);
+  await syncPhonesInTurn(first, first);
   expect(listener).not.toHaveBeenCalled();
 });
 
@@ -120,9 +120,9 @@ describe('a lost reply', () => {
       methodNote: 'One',
     });
     first.interceptOnce('PUT /remakes', loseReply);
-    await first.synchronize();
+    await first.runSync();
     await editRemake(first.kitchen, id, { methodNote: 'Two' });
-    await synchronizeInTurn(first, second);
+    await syncPhonesInTurn(first, second);
     expect(await listRemakes(second.kitchen)).toMatchObject([
       { methodNote: 'Two' },
       { id: remake.id },
@@ -133,9 +133,9 @@ describe('a lost reply', () => {
     const { first, second, remake } = await openSyncedPhones(server);
     await editRemake(first.kitchen, remake.id, { methodNote: 'Mistake' });
     first.interceptOnce('PUT /remakes', loseReply);
-    await first.synchronize();
+    await first.runSync();
     await editRemake(first.kitchen, remake.id, { methodNote: remake.methodNote });
-    await synchronizeInTurn(first, second);
+    await syncPhonesInTurn(first, second);
     expect((await getRemake(second.kitchen, remake.id)).methodNote).toBe(remake.methodNote);
   });
 });
@@ -145,7 +145,7 @@ describe('a failure', () => {
     const phone = await openSyncPhone(server);
     const { id } = await addRemakeWithPhoto(phone.kitchen);
     phone.intercept('', dropRequest);
-    await phone.synchronize();
+    await phone.runSync();
     expect((await getRemake(phone.kitchen, id)).syncState).toBe('error');
     expect(phone.getStatus()).toMatchObject({ errorCode: 'network_unreachable', unsyncedCount: 2 });
   });
@@ -154,7 +154,7 @@ describe('a failure', () => {
     const phone = await openSyncPhone(server);
     await addRemakeWithPhoto(phone.kitchen);
     phone.interceptOnce('POST /media', replyWithError(500, 'internal_error'));
-    await synchronizeInTurn(phone, phone);
+    await syncPhonesInTurn(phone, phone);
     expect(phone.getStatus()).toMatchObject({ errorCode: null, unsyncedCount: 0 });
   });
 
@@ -165,7 +165,7 @@ describe('a failure', () => {
       phone.device.setSwitches({ isOffline: true });
       return send();
     });
-    await phone.synchronize();
+    await phone.runSync();
     expect((await getRemake(phone.kitchen, id)).syncState).toBe('local');
   });
 
@@ -178,7 +178,7 @@ describe('a failure', () => {
     const failing = await addRemakeWithPhoto(phone.kitchen);
     const other = await addRemakeWithPhoto(phone.kitchen);
     phone.intercept(`PUT /remakes/${failing.id}`, interceptor);
-    await phone.synchronize();
+    await phone.runSync();
     expect((await getRemake(phone.kitchen, failing.id)).syncState).toBe('error');
     expect((await getRemake(phone.kitchen, other.id)).syncState).toBe('synced');
   });
@@ -190,7 +190,7 @@ describe('a failure', () => {
     await editRemake(first.kitchen, remake.id, { methodNote: 'Text only' });
     first.routes.length = 0;
     first.intercept('POST /media', replyWithError(413, 'media_quota_exceeded'));
-    await first.synchronize();
+    await first.runSync();
     expect(first.routes.filter(route => route === 'POST /media')).toHaveLength(1);
     expect(first.getStatus()).toMatchObject({
       errorCode: 'media_quota_exceeded',
@@ -208,7 +208,7 @@ it('uploads a file again when the server does not know its key', async () => {
       .values({ fileName: photo.fileName, remoteKey: randomUUID(), kind: 'photo', state: 'stored' })
   );
   await editRemake(first.kitchen, remake.id, { photo });
-  await synchronizeInTurn(first, second);
+  await syncPhonesInTurn(first, second);
   expect(await readLog(second.kitchen)).toEqual(await readLog(first.kitchen));
 });
 
@@ -219,12 +219,12 @@ describe('stopping', () => {
       const phone = await openSyncPhone(server);
       await addRemakeWithPhoto(phone.kitchen);
       phone.interceptOnce(routePrefix, neverReply);
-      void phone.synchronize();
+      void phone.runSync();
       await waitUntil(() => phone.routes.some(route => route.startsWith(routePrefix)));
 
       await phone.restart();
       expect(phone.getStatus()).toMatchObject({ errorCode: null });
-      await phone.synchronize();
+      await phone.runSync();
 
       expect(phone.getStatus()).toMatchObject({ unsyncedCount: 0 });
     }
@@ -234,7 +234,7 @@ describe('stopping', () => {
     const phone = await openSyncPhone(server);
     await addDish(phone.kitchen);
     await phone.kitchen.sync.stop();
-    await phone.synchronize();
+    await phone.runSync();
     expect(phone.routes).toEqual([]);
   });
 });

@@ -16,10 +16,10 @@ async function makeUnsyncedChange(driver: Driver) {
 }
 
 async function editOnOtherPhone(driver: Driver, edit: (kitchen: Kitchen) => Promise<unknown>) {
-  const { kitchen, synchronize } = await openSyncPhone(driver.server, LONG_EMAIL);
-  await synchronize();
+  const { kitchen, runSync } = await openSyncPhone(driver.server, LONG_EMAIL);
+  await runSync();
   await edit(kitchen);
-  await synchronize();
+  await runSync();
 }
 
 export const accountScenes = defineScenes({
@@ -79,7 +79,7 @@ export const accountScenes = defineScenes({
     },
     async 'backup-restoring'(driver) {
       // An earlier scene's failure would otherwise keep sync waiting for its retry.
-      await driver.page.evaluate(() => window.originalKitchen.sync.synchronize());
+      await driver.page.evaluate(() => window.originalKitchen.sync.runSync());
       await driver.holdRequests('/media');
       await editOnOtherPhone(driver, kitchen =>
         addRemakeWithPhoto(kitchen, { cookedOn: '2020-01-01' })

@@ -39,7 +39,7 @@ export async function openGeneratedLog(
   const { page } = phone;
   await phone.signIn();
   await page.evaluate(() =>
-    window.previewTools.services.session.store.getState().kitchen.sync.synchronize()
+    window.previewTools.services.session.store.getState().kitchen.sync.runSync()
   );
   await phone.setSwitches({ isOffline: true });
 

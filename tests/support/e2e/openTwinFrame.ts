@@ -7,7 +7,7 @@ import type { Phone } from './openPhone';
 export async function openTwinFrame(phone: Phone, dishName: string, remakes?: object[]) {
   const { kitchen, email } = await createTestPhone({ server: phone.server });
   await addDishWithRemakes(kitchen, dishName, remakes);
-  await kitchen.sync.synchronize();
+  await kitchen.sync.runSync();
 
   await phone.signIn(email);
   await phone.page.getByRole('button', { name: dishName }).click();

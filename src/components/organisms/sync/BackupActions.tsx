@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { PillButton } from '@components/atomic/PillButton';
 import { ACTION_BAR_ITEM, ActionBar } from '@components/molecules/ActionBar';
-import { useSynchronize, useSyncPhase } from '@hooks/useSyncStatus';
+import { useRunSync, useSyncPhase } from '@hooks/useSyncStatus';
 import { showPostponedConflicts } from '@stores/postponedConflictStore';
 
 export function BackupActions(): ReactElement {
   const { t } = useTranslation();
   const phase = useSyncPhase();
-  const synchronize = useSynchronize();
+  const syncRun = useRunSync();
   const hasFailed = phase === 'failed' || phase === 'quotaExceeded';
   return (
     <ActionBar>
@@ -25,9 +25,9 @@ export function BackupActions(): ReactElement {
           variant={hasFailed ? 'filled' : 'tonal'}
           icon='refresh'
           label={t(hasFailed ? 'sync.retry' : 'sync.backUpNow')}
-          isLoading={synchronize.isPending}
+          isLoading={syncRun.isPending}
           isDisabled={phase === 'offline'}
-          onPress={() => synchronize.mutate()}
+          onPress={() => syncRun.mutate()}
           style={ACTION_BAR_ITEM}
         />
       )}

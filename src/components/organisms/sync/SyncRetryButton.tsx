@@ -5,18 +5,18 @@ import { StyleSheet } from 'react-native';
 import { AppIcon } from '@components/atomic/AppIcon';
 import { AppText } from '@components/atomic/AppText';
 import { Touchable } from '@components/atomic/Touchable';
-import { useSynchronize } from '@hooks/useSyncStatus';
+import { useRunSync } from '@hooks/useSyncStatus';
 import { layout } from '@styles/layout';
 import { MIN_TOUCH_SIZE } from '@styles/metrics';
 
 export function SyncRetryButton(): ReactElement {
   const { t } = useTranslation();
-  const synchronize = useSynchronize();
+  const syncRun = useRunSync();
   return (
     <Touchable
       aria-label={t('sync.errorMarkLabel')}
-      aria-busy={synchronize.isPending}
-      onPress={() => synchronize.mutate()}
+      aria-busy={syncRun.isPending}
+      onPress={() => syncRun.mutate()}
       style={styles.button}
     >
       <AppIcon name='cloud-alert-outline' size={18} color='secondary' />
@@ -24,7 +24,7 @@ export function SyncRetryButton(): ReactElement {
         {t('sync.errorMark')}
       </AppText>
       <AppText variant='labelMedium' color='secondary' style={styles.action}>
-        {t(synchronize.isPending ? 'sync.retrying' : 'sync.retry')}
+        {t(syncRun.isPending ? 'sync.retrying' : 'sync.retry')}
       </AppText>
     </Touchable>
   );

@@ -6,7 +6,7 @@ import {
   loseReply,
   openSyncPhone,
   readLog,
-  synchronizeInTurn,
+  syncPhonesInTurn,
   type SyncPhone,
 } from '../../../support/syncPhone';
 import { addDishWithRemake, applyEdit, EDIT_WEIGHTS, resolveConflicts } from './actions';
@@ -88,29 +88,28 @@ async function runStep(phones: SyncPhone[], ledger: Ledger, step: Step) {
     const event = (/^(PUT|DELETE)/.test(route) ? writeEvents : otherEvents).shift();
     if (event?.type === 'drop') return dropRequest(route, send);
     if (event?.type === 'loseReply') return loseReply(route, send);
-    if (event?.type === 'otherPhoneSyncs')
-      await phones[(phoneIndex + 1) % phones.length].synchronize();
+    if (event?.type === 'otherPhoneSyncs') await phones[(phoneIndex + 1) % phones.length].runSync();
     if (event?.type === 'edit') {
       tickClock();
       await applyEdit(event.name, { ...actor, seed: event.seed }, route.split('/').at(-1));
     }
     return send();
   });
-  await phone.synchronize();
+  await phone.runSync();
   phone.stopIntercepting();
 }
 
 async function settlePhones(phones: SyncPhone[], ledger: Ledger) {
   for (let round = 0; round < MAX_SETTLING_ROUND_COUNT; round++) {
     for (const phone of phones) {
-      await phone.synchronize();
+      await phone.runSync();
       await resolveConflicts({ phone, ledger, seed: round });
-      await phone.synchronize();
+      await phone.runSync();
     }
-    await synchronizeInTurn(...phones);
+    await syncPhonesInTurn(...phones);
     if (phones.every(phone => phone.getStatus().unsyncedCount === 0)) break;
   }
-  await synchronizeInTurn(...phones);
+  await syncPhonesInTurn(...phones);
 }
 
 async function runScenario(phoneCount: number, steps: Step[]) {
@@ -122,13 +121,13 @@ async function runScenario(phoneCount: number, steps: Step[]) {
     phones.push(phone);
   }
   await addDishWithRemake({ phone: phones[0], ledger });
-  await synchronizeInTurn(...phones);
+  await syncPhonesInTurn(...phones);
 
   for (const step of steps) await runStep(phones, ledger, step);
   await settlePhones(phones, ledger);
 
   const newPhone = await openSyncPhone(server, phones[0].email);
-  await newPhone.synchronize();
+  await newPhone.runSync();
   const serverLog = await readLog(newPhone.kitchen);
   expect(ledger.listViolations(serverLog)).toEqual([]);
   for (const phone of phones) {
