@@ -3,6 +3,7 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
+import { withIosSourceMap } from './scripts/withIosSourceMap';
 import { parseReleaseSettings } from './src/adapters/device/releaseSettings';
 import { DARK_COLORS, LIGHT_COLORS } from './src/styles/colors';
 
@@ -111,4 +112,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withIosSourceMap(config);

@@ -28,7 +28,7 @@ function readIosUsageDescriptions() {
 // In a copy, so that a developer's own android/ and ios/ stay as they are.
 beforeAll(async () => {
   projectDirectory = await createTemporaryDirectory();
-  for (const name of ['app.config.ts', 'package.json', 'modules', 'src']) {
+  for (const name of ['app.config.ts', 'package.json', 'modules', 'scripts', 'src']) {
     const source = path.join(REPOSITORY_DIRECTORY, name);
     cpSync(source, path.join(projectDirectory, name), { recursive: true });
   }
@@ -93,6 +93,7 @@ it.each([
   ['android/app/src/main/AndroidManifest.xml', 'android:scheme="twinplate"'],
   ['ios/Twinplate/Twinplate.entitlements', 'com.apple.developer.applesignin'],
   ['ios/Twinplate/PrivacyInfo.xcprivacy', 'NSPrivacyAccessedAPICategoryDiskSpace'],
+  ['ios/Twinplate.xcodeproj/project.pbxproj', 'SOURCEMAP_FILE = "$(DERIVED_FILE_DIR)/'],
 ])('generates %s with %s', (file, expectedText) => {
   expect(readProjectFile(file)).toContain(expectedText);
 });
