@@ -34,6 +34,10 @@ const MANUAL_MEMOIZATION = {
   importNames: ['useMemo', 'useCallback'],
   message: 'React Compiler memoizes.',
 };
+const ZOD_4 = {
+  name: 'zod',
+  message: 'Import "zod/v3": Metro would bundle all of Zod 4, with every locale.',
+};
 const DEV_CODE = { regex: '^(\\.\\.?/)+(dev|tests)/', message: 'Release code ships without it.' };
 const DEVICE_ADAPTERS = {
   regex: 'adapters/device/',
@@ -45,7 +49,7 @@ function restrictImports(patterns) {
   return {
     '@typescript-eslint/no-restricted-imports': [
       'error',
-      { paths: [MANUAL_MEMOIZATION], patterns },
+      { paths: [MANUAL_MEMOIZATION, ZOD_4], patterns },
     ],
   };
 }

@@ -61,7 +61,7 @@ module.exports = {
       setupFilesAfterEnv: ['<rootDir>/tests/support/jest/setUpNative.ts'],
       transform: { '\\.[jt]sx?$': ['babel-jest', { caller: metroCaller }] },
       transformIgnorePatterns: [
-        expoIgnorePattern.replace('(?!(', '(?!(@shopify|@gorhom|'),
+        expoIgnorePattern.replace('(?!(', '(?!(@shopify|@gorhom|@mdi|'),
         ...otherIgnorePatterns,
       ],
     },

@@ -3,7 +3,7 @@ import { createServer, type IncomingMessage, type ServerResponse } from 'node:ht
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { printHtml } from './printHtml';
 

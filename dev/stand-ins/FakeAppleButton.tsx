@@ -1,16 +1,19 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import fullIconFont from '@mdi/font/fonts/materialdesignicons-webfont.ttf';
+import { useFonts } from 'expo-font';
 import type { ComponentProps, ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import type { AppleSignIn } from '@adapters/system';
 
+const APPLE_GLYPH = '\u{F0035}';
 const LABEL = 'Sign in with Apple';
 
 export function FakeAppleButton({
   isDark,
   onPress,
 }: ComponentProps<AppleSignIn['Button']>): ReactElement {
+  const [isFontLoaded] = useFonts({ MaterialDesignIcons: fullIconFont });
   const [backgroundColor, color] = isDark ? ['white', 'black'] : ['black', 'white'];
   return (
     <Pressable
@@ -19,7 +22,11 @@ export function FakeAppleButton({
       onPress={onPress}
       style={({ pressed }) => [styles.button, { backgroundColor }, pressed && styles.pressed]}
     >
-      <MaterialCommunityIcons name='apple' size={22} color={color} aria-hidden />
+      {isFontLoaded && (
+        <Text aria-hidden style={[styles.logo, { color }]}>
+          {APPLE_GLYPH}
+        </Text>
+      )}
       <Text variant='labelLarge' style={[styles.label, { color }]}>
         {LABEL}
       </Text>
@@ -37,5 +44,6 @@ const styles = StyleSheet.create({
     borderRadius: 26,
   },
   pressed: { opacity: 0.8 },
+  logo: { fontFamily: 'MaterialDesignIcons', fontSize: 22 },
   label: { fontSize: 16 },
 });

@@ -3,3 +3,8 @@ declare module '*.jpg' {
   const assetId: number;
   export default assetId;
 }
+
+declare module '*.ttf' {
+  const assetId: number;
+  export default assetId;
+}

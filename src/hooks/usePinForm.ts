@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 
@@ -40,7 +40,7 @@ function mapValuesToPin(values: PinFormValues): Pin {
 export function usePinForm(pinAtMount: Pin | null): PinForm {
   const [initialPin, setInitialPin] = useState(pinAtMount);
   const { control, reset, setValue, handleSubmit } = useForm({
-    resolver: zodResolver(pinFormSchema),
+    resolver: standardSchemaResolver(pinFormSchema),
     defaultValues: initialPin ? mapPinToValues(initialPin) : CLOSED_VALUES,
   });
   const values = { ...CLOSED_VALUES, ...useWatch({ control }) };

@@ -1,4 +1,3 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { loadAsync } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
@@ -13,7 +12,7 @@ function loadFonts(): Promise<void> {
     [FONT_FAMILIES.heading]: FONT_ASSETS.heading,
     [FONT_FAMILIES.body]: FONT_ASSETS.body,
     [FONT_FAMILIES.bodyBold]: FONT_ASSETS.bodyBold,
-    ...MaterialCommunityIcons.font,
+    [FONT_FAMILIES.icons]: FONT_ASSETS.icons,
   });
 }
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { TEXT_LIMITS } from '@domain/text';
 
@@ -6,7 +6,7 @@ import { createTextSchema } from './textSchema';
 
 export const pinFormSchema = z.object({
   id: z.string(),
-  label: createTextSchema(TEXT_LIMITS.pinLabel).min(1, 'pins.labelRequired'),
+  label: createTextSchema(TEXT_LIMITS.pinLabel).refine(label => label !== '', 'pins.labelRequired'),
   x: z.number(),
   y: z.number(),
   note: createTextSchema(TEXT_LIMITS.pinNote),

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Photo } from '@domain/entities';
 import { TEXT_LIMITS } from '@domain/text';
@@ -8,7 +8,7 @@ import { createTextSchema } from './textSchema';
 const noteSchema = createTextSchema(TEXT_LIMITS.remakeNote);
 
 export const remakeFormSchema = z.object({
-  cookedOn: z.iso.date(),
+  cookedOn: z.string().date(),
   photo: z
     .custom<Photo | null>()
     .pipe(z.custom<Photo>(photo => photo !== null, 'remakeForm.photo.required')),

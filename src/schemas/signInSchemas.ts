@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 const VERIFICATION_CODE_LENGTH = 8;
 
@@ -14,6 +14,6 @@ export const emailFormSchema = z.object({
 export const verificationCodeFormSchema = z.object({
   verificationCode: z
     .string()
-    .overwrite(code => code.replace(/[\s-]/g, '').toUpperCase())
-    .length(VERIFICATION_CODE_LENGTH, 'signIn.codeLength'),
+    .transform(code => code.replace(/[\s-]/g, '').toUpperCase())
+    .pipe(z.string().length(VERIFICATION_CODE_LENGTH, 'signIn.codeLength')),
 });

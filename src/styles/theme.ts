@@ -1,10 +1,4 @@
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  useTheme,
-  type MD3Theme,
-} from 'react-native-paper';
+import { configureFonts, DefaultTheme, useTheme, type MD3Theme } from 'react-native-paper';
 
 import { DARK_COLORS, LIGHT_COLORS } from './colors';
 import { FONT_FAMILIES } from './fonts';
@@ -36,13 +30,15 @@ const fonts = configureFonts({
   },
 });
 
-function createTheme(base: MD3Theme, colors: typeof LIGHT_COLORS): AppTheme {
+// Paper's Babel plugin does not know `MD3LightTheme` or `MD3DarkTheme`: either bundles all of Paper.
+function createTheme(colors: typeof LIGHT_COLORS, isDark: boolean): AppTheme {
   const { surface } = colors;
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: isDark,
     fonts,
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       ...colors,
       // Material tints raised surfaces with the primary color; ours stay neutral beside the food.
       elevation: {
@@ -57,8 +53,8 @@ function createTheme(base: MD3Theme, colors: typeof LIGHT_COLORS): AppTheme {
   };
 }
 
-export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_COLORS);
-export const DARK_THEME = createTheme(MD3DarkTheme, DARK_COLORS);
+export const LIGHT_THEME = createTheme(LIGHT_COLORS, false);
+export const DARK_THEME = createTheme(DARK_COLORS, true);
 
 export function useAppTheme(): AppTheme {
   return useTheme<AppTheme>();

@@ -1,11 +1,14 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
+
+const requiredText = z.string({ message: 'is required' });
 
 const releaseSettingsSchema = z.object({
-  EXPO_PUBLIC_API_URL: z
-    .url({ protocol: /^https$/, error: 'must be an https:// URL' })
+  EXPO_PUBLIC_API_URL: requiredText
+    .url('must be a URL')
+    .startsWith('https://', 'must be an https:// URL')
     .transform(url => url.replace(/\/+$/, '')),
-  EXPO_PUBLIC_OPERATOR_NAME: z.string({ error: 'is required' }).min(1, 'is required'),
-  EXPO_PUBLIC_CONTACT_EMAIL: z.email({ error: 'must be an email address' }),
+  EXPO_PUBLIC_OPERATOR_NAME: requiredText.min(1, 'is required'),
+  EXPO_PUBLIC_CONTACT_EMAIL: requiredText.email('must be an email address'),
   EXPO_PUBLIC_SENTRY_DSN: z.string().optional(),
 });
 

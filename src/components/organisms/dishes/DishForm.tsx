@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -33,7 +33,7 @@ export function DishForm({ dish, onSaved }: DishFormProps): ReactElement {
   // Sync may change `dish` while the form is open; edits are measured against what the cook saw.
   const [initialDish] = useState(dish);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(dishFormSchema),
+    resolver: standardSchemaResolver(dishFormSchema),
     defaultValues: { name: initialDish?.name ?? '', coverPhoto: initialDish?.coverPhoto ?? null },
   });
   const { isDirty } = useFormState({ control });

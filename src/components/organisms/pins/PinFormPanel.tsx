@@ -20,10 +20,10 @@ import { PinNoteFields } from './PinNoteFields';
 /** In pane space. */
 const STEP = 0.03;
 const NUDGES = [
-  { direction: 'left', delta: { x: -STEP, y: 0 } },
-  { direction: 'up', delta: { x: 0, y: -STEP } },
-  { direction: 'down', delta: { x: 0, y: STEP } },
-  { direction: 'right', delta: { x: STEP, y: 0 } },
+  { direction: 'left', icon: 'arrow-left', delta: { x: -STEP, y: 0 } },
+  { direction: 'up', icon: 'arrow-up', delta: { x: 0, y: -STEP } },
+  { direction: 'down', icon: 'arrow-down', delta: { x: 0, y: STEP } },
+  { direction: 'right', icon: 'arrow-right', delta: { x: STEP, y: 0 } },
 ] as const;
 
 interface PinFormPanelProps {
@@ -49,10 +49,10 @@ export function PinFormPanel({ editor, labels, onNudge }: PinFormPanelProps): Re
             <AppText variant='bodySmall' color='onSurfaceVariant' style={layout.fill}>
               {t('pins.position')}
             </AppText>
-            {NUDGES.map(({ direction, delta }) => (
+            {NUDGES.map(({ direction, icon, delta }) => (
               <IconAction
                 key={direction}
-                icon={`arrow-${direction}`}
+                icon={icon}
                 label={t(`pins.directions.${direction}`)}
                 onPress={() => onNudge(delta)}
                 style={tonal}

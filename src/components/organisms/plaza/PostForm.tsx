@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -51,7 +51,7 @@ export function PostForm({
   const acceptRules = useAcceptPlazaRules();
   const [contentAwaitingRules, setContentAwaitingRules] = useState<PostContent | null>(null);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(postFormSchema),
+    resolver: standardSchemaResolver(postFormSchema),
     defaultValues: { caption: draft.caption },
   });
 

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -30,7 +30,7 @@ export function RemakeForm({ state, onSaved }: RemakeFormProps): ReactElement {
   const { t } = useTranslation();
   const { target, dish, remake, initialValues, draftValues } = state;
   const form: RemakeFormApi = useForm({
-    resolver: zodResolver(remakeFormSchema),
+    resolver: standardSchemaResolver(remakeFormSchema),
     defaultValues: { ...initialValues, ...draftValues },
   });
   const { control, setValue, reset, handleSubmit } = form;

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -32,7 +32,7 @@ export function EmailForm({ initialEmail, onMailSent }: EmailFormProps): ReactEl
   const sendMail = useSendSignInMail();
   const signInWithApple = useSignInWithApple();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(emailFormSchema),
+    resolver: standardSchemaResolver(emailFormSchema),
     defaultValues: { email: initialEmail },
   });
   const submitForm = () =>

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -43,7 +43,7 @@ export function VerificationCodeForm({
   const sendMail = useSendSignInMail();
   const { seconds, restart: restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(verificationCodeFormSchema),
+    resolver: standardSchemaResolver(verificationCodeFormSchema),
     defaultValues: { verificationCode: '' },
   });
   const submitForm = () => void handleSubmit(values => signIn.mutate({ email, ...values }))();
