@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { REPOSITORY_DIRECTORY } from '../support/repositoryPaths';
@@ -11,9 +11,10 @@ function readOutputJson(file: string) {
   return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, file), 'utf8'));
 }
 
+// Xcode and Gradle also compile an unminified bundle.
 beforeAll(
   () =>
-    runExpo(['export', '-p', 'ios', '-p', 'android', '--source-maps'], {
+    runExpo(['export', '-p', 'ios', '-p', 'android', '--source-maps', '--no-minify'], {
       variables: RELEASE_VARIABLES,
     }),
   EXPORT_TIMEOUT_MS
@@ -22,6 +23,10 @@ beforeAll(
 describe.each(['ios', 'android'])('the %s release bundle', platform => {
   const getMetadata = () => readOutputJson('metadata.json').fileMetadata[platform];
   const listSources = (): string[] => readOutputJson(`${getMetadata().bundle}.map`).sources;
+
+  it('is under 6 MB of bytecode', () => {
+    expect(statSync(path.join(OUTPUT_DIRECTORY, getMetadata().bundle)).size).toBeLessThan(6e6);
+  });
 
   it('holds the device adapters', () => {
     expect(listSources()).toContain('/src/adapters/device/createDeviceAdapters.ts');
