@@ -11,6 +11,7 @@ use super::layout::{render_contact_link, render_page};
 use crate::{
     context::Context,
     error::{ApiError, ApiResult},
+    routes::errors::ErrorBody,
 };
 
 #[derive(Deserialize, ToSchema)]
@@ -40,6 +41,7 @@ struct Section {
 /// A legal text, the same as in the app.
 #[utoipa::path(tag = "pages", security(()), params(("name" = inline(DocumentName), Path)), responses(
     (status = 200, body = String, content_type = "text/html", description = "The page"),
+    (status = 404, body = ErrorBody, description = "`not_found`: another name"),
 ))]
 #[get("/legal/{name:terms|privacy|plaza-rules}")]
 pub async fn get_legal_page(
