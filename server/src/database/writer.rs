@@ -1,4 +1,4 @@
-//! The single writer, with group commit: jobs that queue up during one commit share the next.
+//! The single writer, with group commit: it runs jobs until its queue is empty, then commits them.
 
 use std::{
     io, iter,
@@ -103,7 +103,7 @@ fn process_jobs(mut connection: SqliteConnection, job_receiver: &Receiver<Box<dy
             .chain(job_receiver.try_iter())
             .take(MAX_BATCH_SIZE)
             .collect();
-        let batch_result = commit_batch(&mut connection, &mut batch);
+        let batch_result = commit_batch(&mut connection, &mut batch, job_receiver);
         if batch_result.is_err() {
             // Fails harmlessly when SQLite has already rolled the transaction back.
             let _ = connection.batch_execute("ROLLBACK");
@@ -114,21 +114,34 @@ fn process_jobs(mut connection: SqliteConnection, job_receiver: &Receiver<Box<dy
     }
 }
 
+/// Adds to `batch` the jobs that are queued before the last one ends, and never waits for one.
 /// Uses plain statements because Diesel's transaction depth would be wrong after a job's panic.
-fn commit_batch(connection: &mut SqliteConnection, batch: &mut [Box<dyn Job>]) -> ApiResult<()> {
+fn commit_batch(
+    connection: &mut SqliteConnection,
+    batch: &mut Vec<Box<dyn Job>>,
+    job_receiver: &Receiver<Box<dyn Job>>,
+) -> ApiResult<()> {
     connection.batch_execute("BEGIN IMMEDIATE")?;
-    for job in batch {
-        connection.batch_execute("SAVEPOINT job")?;
-        // If SQLite rolled back the whole transaction, as it may on a full disk, the savepoint
-        // is gone: either statement then fails, and with it the batch.
-        match job.run(connection) {
-            Ok(()) => connection.batch_execute("RELEASE job")?,
-            Err(job_error) => connection
-                .batch_execute("ROLLBACK TO job; RELEASE job")
-                .map_err(|_| job_error)?,
-        }
+    let mut index = 0;
+    while index < batch.len() {
+        run_in_savepoint(connection, batch[index].as_mut())?;
+        batch.extend(job_receiver.try_iter().take(MAX_BATCH_SIZE - batch.len()));
+        index += 1;
     }
     Ok(connection.batch_execute("COMMIT")?)
+}
+
+/// Fails only when the whole batch must.
+fn run_in_savepoint(connection: &mut SqliteConnection, job: &mut dyn Job) -> ApiResult<()> {
+    connection.batch_execute("SAVEPOINT job")?;
+    // If SQLite rolled back the whole transaction, as it may on a full disk, the savepoint is
+    // gone: either statement then fails.
+    match job.run(connection) {
+        Ok(()) => Ok(connection.batch_execute("RELEASE job")?),
+        Err(job_error) => connection
+            .batch_execute("ROLLBACK TO job; RELEASE job")
+            .map_err(|_| job_error),
+    }
 }
 
 #[cfg(test)]

@@ -40,16 +40,23 @@ impl Fixture {
     }
 
     /// Occupies the writer until the returned sender is dropped, so that later jobs share a batch.
-    fn block_writer(&self) -> mpsc::Sender<()> {
+    /// The future is the blocking job's own result.
+    fn block_writer(
+        &self,
+    ) -> (
+        mpsc::Sender<()>,
+        impl Future<Output = ApiResult<()>> + use<>,
+    ) {
         let (start_sender, start_receiver) = mpsc::channel();
         let (release_sender, release_receiver) = mpsc::channel();
         let job = move |_: &mut _| {
             start_sender.send(()).unwrap();
-            Ok(release_receiver.recv())
+            let _ = release_receiver.recv();
+            Ok(())
         };
-        drop(self.writer.submit(job, || {}));
+        let result = self.writer.submit(job, || {});
         start_receiver.recv().unwrap();
-        release_sender
+        (release_sender, result)
     }
 
     fn submit_sql(&self, statement: &'static str) -> impl Future<Output = ApiResult<()>> + use<> {
@@ -65,7 +72,7 @@ impl Fixture {
         &self,
         job: fn(&mut SqliteConnection) -> ApiResult<()>,
     ) -> [bool; 3] {
-        let blocker = self.block_writer();
+        let (blocker, _) = self.block_writer();
         let first = self.submit_sql("INSERT INTO items (id) VALUES (1)");
         let second = self.writer.submit(job, || {});
         let third = self.submit_sql("INSERT INTO items (id) VALUES (3)");
@@ -145,6 +152,18 @@ async fn transaction_rolled_back_by_sqlite_fails_the_whole_batch() {
 }
 
 #[tokio::test]
+async fn job_queued_while_a_batch_runs_shares_its_commit() {
+    let fixture = Fixture::new(8);
+    let (blocker, blocking_result) = fixture.block_writer();
+
+    // The deferred foreign key fails the commit, and with it every job of the batch.
+    drop(fixture.submit_sql("INSERT INTO items VALUES (1, 99)"));
+    drop(blocker);
+
+    assert!(blocking_result.await.is_err());
+}
+
+#[tokio::test]
 async fn writer_continues_after_a_failed_commit() {
     let fixture = Fixture::new(8);
     fixture
@@ -176,7 +195,7 @@ async fn after_commit_runs_when_the_caller_has_disconnected() {
 #[tokio::test]
 async fn full_queue_refuses_without_waiting() {
     let fixture = Fixture::new(1);
-    let _blocker = fixture.block_writer();
+    let (_blocker, _) = fixture.block_writer();
     drop(fixture.submit_sql("INSERT INTO items (id) VALUES (1)"));
 
     let result = fixture
