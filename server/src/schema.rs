@@ -141,9 +141,9 @@ diesel::table! {
         crop -> Text,
         alignment -> Text,
         quality_ratings -> Nullable<Text>,
+        pins -> Binary,
         created_at -> BigInt,
         updated_at -> BigInt,
-        pins -> Binary,
     }
 }
 

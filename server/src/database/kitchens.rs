@@ -15,7 +15,7 @@ use crate::{
         sync::Revision,
         time::Timestamp,
     },
-    schema::{deleted_kitchens, kitchens},
+    schema::{deleted_kitchens, kitchens, remakes},
 };
 
 /// The counters and flags of a kitchen that writes are checked against.
@@ -137,5 +137,7 @@ pub fn delete(connection: &mut SqliteConnection, id: KitchenId) -> QueryResult<u
     diesel::insert_into(deleted_kitchens::table)
         .values(deleted_kitchens::id.eq(id))
         .execute(connection)?;
+    // First, so that the cascade does not search them again for each dish.
+    diesel::delete(remakes::table.filter(remakes::kitchen_id.eq(id))).execute(connection)?;
     diesel::delete(kitchens::table.find(id)).execute(connection)
 }

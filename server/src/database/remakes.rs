@@ -39,9 +39,11 @@ pub fn find_version(
 
 pub fn list_versions_by_dish(
     connection: &mut SqliteConnection,
+    kitchen_id: KitchenId,
     dish_id: DishId,
 ) -> QueryResult<Vec<RemakeVersion>> {
     remakes::table
+        .filter(remakes::kitchen_id.eq(kitchen_id))
         .filter(remakes::dish_id.eq(dish_id))
         .select(RemakeVersion::as_select())
         .load(connection)

@@ -94,7 +94,7 @@ pub async fn delete_dish(
     let job = move |connection: &mut _| {
         if find_own_revision(connection, kitchen_id, id)?.is_some() {
             let since = resolve_since(since, kitchens::get_state(connection, kitchen_id)?.revision);
-            for remake in remakes::list_versions_by_dish(connection, id)? {
+            for remake in remakes::list_versions_by_dish(connection, kitchen_id, id)? {
                 if remake.added_revision > since && remake.added_by_session_id != session.id {
                     return Err(ErrorCode::DishHasUnseenRemakes.with_message(format!(
                         "remake {} was added to dish {id} after revision {since}",

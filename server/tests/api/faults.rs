@@ -63,6 +63,8 @@ async fn full_database_refuses_a_write_whole_and_recovers() {
         json!({"methodNote": "👩‍🍳".repeat(1000)}),
     );
     let id = generate_id();
+    // The migrations leave free pages, which would still have room for the write.
+    server.execute_sql("VACUUM");
     set_max_page_count(&server, 1).await;
 
     cook.put_remake(&id, body.clone())

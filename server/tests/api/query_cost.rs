@@ -8,10 +8,13 @@ use std::{
     },
 };
 
-use diesel::{SqliteConnection, sqlite::ProgressDecision};
+use diesel::{Connection, SqliteConnection, sqlite::ProgressDecision};
 use twinplate_server::{
     database::{dishes, remakes, snapshots, sync},
-    models::{ids::KitchenId, page::Cursor},
+    models::{
+        ids::{DishId, KitchenId},
+        page::Cursor,
+    },
 };
 
 use crate::{prelude::*, sync::write_each_kind_of_change};
@@ -96,4 +99,32 @@ async fn pull_costs_the_same_in_a_large_kitchen() {
     join_all((0..30).map(|_| write_each_kind_of_change(&cook, &remake_body))).await;
 
     assert_eq!(measure_pull().await, small_kitchen_cost);
+}
+
+#[actix_web::test]
+async fn dish_deletion_costs_the_same_beside_another_large_kitchen() {
+    let (server, cook) = start_with_cook().await;
+    let dish_id = DishId(cook.create_dish().await.parse().unwrap());
+    let measure_deletion = || {
+        count_steps(&server, &cook, |connection, kitchen_id| {
+            connection.test_transaction(|connection| {
+                remakes::list_versions_by_dish(connection, kitchen_id, dish_id)?;
+                dishes::delete(connection, dish_id)
+            });
+        })
+    };
+    let neighbor = server.create_cook().await;
+    let remake_body = neighbor.prepare_remake(&neighbor.create_dish().await).await;
+    let add_remake = async || {
+        neighbor
+            .put_remake(&generate_id(), remake_body.clone())
+            .await
+            .expect_success()
+    };
+    add_remake().await;
+    let initial_cost = measure_deletion();
+
+    join_all((0..30).map(|_| add_remake())).await;
+
+    assert_eq!(measure_deletion(), initial_cost);
 }

@@ -9,6 +9,8 @@ use crate::prelude::*;
 
 const DATABASE_1_0_0: &str = include_str!("../releases/1.0.0/database.sql");
 const SYNC_PAGE_1_0_0: &str = include_str!("../releases/1.0.0/sync.json");
+const SPENT_EXPORT_ID: &str = "3d5c7a1e-92b4-4f68-a0d3-7e1b6c8f2a45";
+const GRANTED_COIN_COUNT: i64 = 45;
 
 fn read_last_pins(connection: &mut SqliteConnection, expression: &str) -> String {
     let query = format!("(SELECT {expression} FROM remakes ORDER BY revision DESC)");
@@ -20,19 +22,50 @@ fn read_last_pins(connection: &mut SqliteConnection, expression: &str) -> String
 fn open_database_1_0_0() -> SqliteConnection {
     let mut connection = SqliteConnection::establish(":memory:").unwrap();
     connection.batch_execute(DATABASE_1_0_0).unwrap();
+    // The dump turns them off; the server migrates with them on.
     connection
+        .batch_execute("PRAGMA foreign_keys = ON")
+        .unwrap();
+    connection
+}
+
+fn start_on_database_1_0_0() -> TestServer {
+    TestServer::start_with(|settings, _| {
+        let mut connection = open_connection(&settings.storage.database_path).unwrap();
+        connection.batch_execute(DATABASE_1_0_0).unwrap();
+    })
 }
 
 #[actix_web::test]
 async fn database_of_1_0_0_returns_the_same_sync_page() {
-    let server = TestServer::start_with(|settings, _| {
-        let mut connection = open_connection(&settings.storage.database_path).unwrap();
-        connection.batch_execute(DATABASE_1_0_0).unwrap();
-    });
+    let server = start_on_database_1_0_0();
 
     let page = server.sign_in(EMAIL).await.pull_all().await;
 
     assert_eq!(page, SYNC_PAGE_1_0_0.parse::<Value>().unwrap());
+}
+
+#[actix_web::test]
+async fn export_paid_under_1_0_0_can_be_refunded() {
+    let server = start_on_database_1_0_0();
+    let cook = server.sign_in(EMAIL).await;
+
+    cook.refund(SPENT_EXPORT_ID).await.expect_success();
+
+    assert_eq!(cook.get_balance().await, GRANTED_COIN_COUNT);
+}
+
+#[test]
+fn migrated_remake_cannot_join_a_dish_of_another_kitchen() {
+    let mut connection = open_database_1_0_0();
+    migrate(&mut connection).unwrap();
+    connection
+        .batch_execute("INSERT INTO kitchens (id, revision, created_at) VALUES ('other', 0, 0)")
+        .unwrap();
+
+    let result = connection.batch_execute("UPDATE remakes SET kitchen_id = 'other'");
+
+    assert!(result.unwrap_err().to_string().contains("FOREIGN KEY"));
 }
 
 /// Fails when a change to `Pin` would make stored rows unreadable.
