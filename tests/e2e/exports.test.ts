@@ -27,6 +27,15 @@ async function openFromAccountTab(phone, rowName: RegExp) {
   await pressButton(phone.page, rowName);
 }
 
+async function interruptPairExport({ page, server }) {
+  await server.setFault('serverError', '/exports/complete');
+  await pressButton(page, 'Export for 11 coins');
+  await page
+    .getByText('This export was interrupted')
+    .waitFor()
+    .finally(() => server.setFault('none'));
+}
+
 it('charges 17 of 61 coins for a Remake Sheet and opens the PDF in the share sheet', async () => {
   const { phone, page } = await openExportSheet('Remake Sheet');
 
@@ -102,12 +111,7 @@ it('says that the coins are back after a failed generation', async () => {
 
 it('finishes an interrupted export at the next launch', async () => {
   const { phone, page, kitchen } = await openExportSheet('Twin Frame pair');
-  await phone.server.setFault('serverError', '/exports/complete');
-  await pressButton(page, 'Export for 11 coins');
-  await page
-    .getByText('This export was interrupted')
-    .waitFor()
-    .finally(() => phone.server.setFault('none'));
+  await interruptPairExport(phone);
 
   await phone.reload();
 
@@ -118,12 +122,7 @@ it('finishes an interrupted export at the next launch', async () => {
 it('offers to finish a paid export when its sheet is reopened with too few coins', async () => {
   const { phone, page, kitchen } = await openExportSheet('Twin Frame pair');
   await completeSpends(kitchen, ['remakeSheet', 'remakeSheet', 'chapterStrip']);
-  await phone.server.setFault('serverError', '/exports/complete');
-  await pressButton(page, 'Export for 11 coins');
-  await page
-    .getByText('This export was interrupted')
-    .waitFor()
-    .finally(() => phone.server.setFault('none'));
+  await interruptPairExport(phone);
   await pressButton(page, 'Close');
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
 
